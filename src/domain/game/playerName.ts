@@ -1,0 +1,20 @@
+export const MAX_PLAYER_NAME_LENGTH = 60;
+
+/** Returns `name` in its stored form. */
+export function normalizePlayerName(name: string): string {
+  return name.trim().normalize('NFC');
+}
+
+/**
+ * Returns the identity of a player: equal for names that differ only in outer whitespace, Unicode
+ * composition or case. The case round trip folds `ẞ` and `ß` to `ss`.
+ * An unnamed player has the empty key.
+ */
+export function getPlayerKey(name: string): string {
+  return normalizePlayerName(name)
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replaceAll('ς', 'σ')
+    .normalize('NFC');
+}
