@@ -1,0 +1,20 @@
+import type { SqlExecutor, SqlValue } from '../services/database';
+
+/**
+ * Inserts `row`, or updates the row that has its primary key. `tableName` and the keys of `row`
+ * become SQL identifiers and must be constants; the values are bound as parameters.
+ */
+export function upsertRow<Row extends Record<keyof Row, SqlValue>>(
+  executor: SqlExecutor,
+  tableName: string,
+  row: Row,
+): Promise<void> {
+  const columns = Object.keys(row);
+  const placeholders = columns.map(() => '?');
+  const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  return executor.runStatement(
+    `INSERT INTO ${tableName} (${columns.join(', ')}) VALUES (${placeholders.join(', ')})
+     ON CONFLICT DO UPDATE SET ${assignments.join(', ')}`,
+    Object.values<SqlValue>(row),
+  );
+}

@@ -1,0 +1,12 @@
+import type { Unsubscribe } from '../../src/services/deviceStatus';
+
+export function createEmitter<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe: (listener: (value: Value) => void): Unsubscribe => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitValue: (value: Value) => [...listeners].forEach((listener) => listener(value)),
+  };
+}
