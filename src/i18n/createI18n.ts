@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules, without which i18next selects wrong plural forms.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import { isolateText } from './bidi';
+import { ENGLISH, type Language } from './languages';
+
+/** Creates a ready instance that holds the messages of `language` and of English. */
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language.tag,
+    fallbackLng: ENGLISH.tag,
+    initAsync: false,
+    resources: {
+      [ENGLISH.tag]: { translation: ENGLISH.loadMessages() },
+      [language.tag]: { translation: language.loadMessages() },
+    },
+    // Interpolated values need bidirectional isolation here. HTML is escaped where it is built.
+    interpolation: { escape: (value) => isolateText(value, language.direction) },
+  });
+  return instance;
+}

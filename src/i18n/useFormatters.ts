@@ -1,0 +1,13 @@
+import { createContext, use } from 'react';
+
+import type { Formatters } from './formatters';
+
+export const FormattersContext = createContext<Formatters | null>(null);
+
+export function useFormatters(): Formatters {
+  const formatters = use(FormattersContext);
+  if (formatters === null) {
+    throw new Error('useFormatters requires a FormattersContext ancestor');
+  }
+  return formatters;
+}

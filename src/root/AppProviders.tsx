@@ -1,0 +1,51 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import type { Services } from '../services/services';
+import { useSetting } from '../state/settings/useSettings';
+import { AppRuntimeContext, useAppRuntime } from '../state/useAppRuntime';
+import { ToastProvider } from '../ui/screen/toastContext';
+import { AppearanceProvider } from './AppearanceProvider';
+import { ErrorBoundary } from './ErrorBoundary';
+import { FailureScreen } from './FailureScreen';
+import { useStartup } from './useStartup';
+
+function RuntimeProviders({ children }: { children: ReactNode }) {
+  const { services, queryClient } = useAppRuntime();
+  const languageTag = useSetting('language');
+  const themePreference = useSetting('theme');
+  const isColorBlind = useSetting('colorBlind');
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AppearanceProvider
+        services={services}
+        languageTag={languageTag}
+        themePreference={themePreference}
+        isColorBlind={isColorBlind}
+      >
+        <ErrorBoundary onError={services.logError}>
+          <ToastProvider>{children}</ToastProvider>
+        </ErrorBoundary>
+      </AppearanceProvider>
+    </QueryClientProvider>
+  );
+}
+
+export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
+  const { startup, retryStartup } = useStartup(services);
+  return (
+    <GestureHandlerRootView>
+      {startup.status === 'failed' && (
+        <AppearanceProvider services={services}>
+          <FailureScreen failure={startup.failure} onRetry={retryStartup} />
+        </AppearanceProvider>
+      )}
+      {startup.status === 'ready' && (
+        <AppRuntimeContext value={startup.runtime}>
+          <RuntimeProviders>{children}</RuntimeProviders>
+        </AppRuntimeContext>
+      )}
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,44 @@
+import { loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import type { Services } from '../services/services';
+import { type AppRuntime, createAppRuntime } from '../state/appRuntime';
+import { NewerDatabaseError } from '../storage/migrations/migrateDatabase';
+import { UI_FONTS } from '../ui/theme/typography';
+import type { Failure } from './FailureScreen';
+
+type Startup =
+  | { status: 'pending' }
+  | { status: 'ready'; runtime: AppRuntime }
+  | { status: 'failed'; failure: Failure };
+
+async function runStartup(services: Services): Promise<Startup> {
+  try {
+    // Without its fonts the app still works, in the system font.
+    const [runtime] = await Promise.all([
+      createAppRuntime(services),
+      loadAsync(UI_FONTS).catch(services.logError),
+    ]);
+    return { status: 'ready', runtime };
+  } catch (error) {
+    services.logError(error);
+    return {
+      status: 'failed',
+      failure: error instanceof NewerDatabaseError ? 'newerDatabase' : 'databaseFailed',
+    };
+  }
+}
+
+/** Runs the startup while the splash screen is visible. */
+export function useStartup(services: Services): { startup: Startup; retryStartup: () => void } {
+  const [startup, setStartup] = useState<Startup>({ status: 'pending' });
+  const isPending = startup.status === 'pending';
+  useEffect(() => {
+    if (isPending) {
+      void runStartup(services).then(setStartup);
+    } else {
+      services.hideSplashScreen();
+    }
+  }, [services, isPending]);
+  return { startup, retryStartup: () => setStartup({ status: 'pending' }) };
+}

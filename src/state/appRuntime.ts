@@ -1,0 +1,34 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Database } from '../services/database';
+import type { Services } from '../services/services';
+import { migrateDatabase } from '../storage/migrations/migrateDatabase';
+import { createEntitlementStore, type EntitlementStore } from './entitlement/entitlementStore';
+import { createQueryClient } from './queryClient';
+import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+
+/** The long-lived objects of one launch. */
+export interface AppRuntime {
+  services: Services;
+  database: Database;
+  queryClient: QueryClient;
+  settingsStore: SettingsStore;
+  entitlementStore: EntitlementStore;
+}
+
+async function openMigratedDatabase(services: Services): Promise<Database> {
+  const database = await services.openDatabase();
+  await migrateDatabase(database);
+  return database;
+}
+
+/** Rejects only when the database cannot be opened or migrated. */
+export async function createAppRuntime(services: Services): Promise<AppRuntime> {
+  const [database, settingsStore, entitlementStore] = await Promise.all([
+    openMigratedDatabase(services),
+    createSettingsStore(services),
+    createEntitlementStore(services),
+  ]);
+  const queryClient = createQueryClient(services.logError);
+  return { services, database, queryClient, settingsStore, entitlementStore };
+}

@@ -1,0 +1,117 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../primitives/AppText';
+import { useTheme } from '../theme/theme';
+import {
+  MAX_CONTENT_WIDTH,
+  MOTION_DURATION_MS,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../theme/tokens';
+import { Overlay } from './Overlay';
+
+const ENTRY_OFFSET = 320;
+
+interface SheetProps {
+  title: string;
+  message?: string;
+  /** Called by a press outside the sheet, the Android back button and the iOS escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. It scrolls and stays above the keyboard. */
+export function Sheet({ title, message, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { colors, direction } = useTheme();
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withTiming(1, { duration: MOTION_DURATION_MS })), [progress]);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * ENTRY_OFFSET }],
+  }));
+
+  return (
+    <Overlay onRequestClose={onClose}>
+      <View
+        aria-modal
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, { direction }]}
+      >
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.container,
+            {
+              paddingTop: insets.top + SPACING.xl,
+              paddingHorizontal: Math.max(insets.left, insets.right),
+            },
+          ]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('common.dismiss')}
+            onPress={() => onClose()}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+          <Animated.View
+            testID="sheet"
+            style={[styles.panel, { backgroundColor: colors.surface }, panelStyle]}
+          >
+            <View style={[styles.handle, { backgroundColor: colors.border }]} />
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + SPACING.lg },
+              ]}
+            >
+              <View style={styles.heading}>
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                {message !== undefined && (
+                  <AppText variant="label" color="textMuted">
+                    {message}
+                  </AppText>
+                )}
+              </View>
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.round,
+  },
+  content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  heading: { gap: SPACING.xs },
+});
