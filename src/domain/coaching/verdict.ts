@@ -21,7 +21,8 @@ export function getTimeTroubleThresholdMs(baseMs: number): number {
 
 /** Returns null for an abandoned game and for a game without a control or clock data. */
 export function getVerdictEvidence(game: Game, side: Side): VerdictEvidence | null {
-  const hasClockData = game.events.some((event) => event.clockMs !== null);
+  // A flag event always reads 0, also in an imported game without clock readings.
+  const hasClockData = game.events.some((event) => event.type !== 'flag' && event.clockMs !== null);
   if (game.termination === 'abandoned' || game.controlSnapshot === null || !hasClockData) {
     return null;
   }

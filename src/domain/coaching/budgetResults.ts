@@ -1,0 +1,60 @@
+import { getPressEvents } from '../clock/clockEvent';
+import type { Game } from '../game/game';
+import { type Side, SIDES } from '../game/side';
+import { type Budget, isBudgetMet } from './budget';
+
+type TimedGame = Pick<Game, 'controlSnapshot' | 'events'>;
+
+export interface BudgetResult {
+  side: Side;
+  moveNumber: number;
+  /** The clock reading after `moveNumber`. */
+  remainingMs: number;
+  spentPct: number;
+  isMet: boolean;
+}
+
+/**
+ * Returns the percentage of the base time that `side` had spent after each of its moves, without
+ * the time of periods and adjustments. An entry is null where the clock reading is missing.
+ * Values are rounded up, so comparing one with a whole percentage is exact.
+ */
+export function listSpentPcts(game: TimedGame, side: Side): (number | null)[] {
+  if (game.controlSnapshot === null) {
+    return [];
+  }
+  const { baseMs } = game.controlSnapshot[side];
+  const spentPcts: (number | null)[] = [];
+  let grantedMs = baseMs;
+  for (const event of game.events) {
+    if (event.side === side && event.type === 'adjust') {
+      grantedMs += event.deltaMs;
+    }
+    if (event.side === side && event.type === 'press') {
+      grantedMs += event.periodAddedMs;
+      const spentMs = event.clockMs === null ? null : Math.max(0, grantedMs - event.clockMs);
+      spentPcts.push(spentMs === null ? null : Math.ceil((spentMs * 100) / baseMs));
+    }
+  }
+  return spentPcts;
+}
+
+/** Returns one result for each side that has a clock reading after move `budget.byMove`. */
+export function getBudgetResults(game: TimedGame, budget: Budget): BudgetResult[] {
+  const moveIndex = budget.byMove - 1;
+  return SIDES.flatMap((side) => {
+    const spentPct = listSpentPcts(game, side)[moveIndex] ?? null;
+    const presses = getPressEvents(game.events).filter((press) => press.side === side);
+    const remainingMs = presses[moveIndex]?.clockMs ?? null;
+    if (spentPct === null || remainingMs === null) {
+      return [];
+    }
+    const isMet = isBudgetMet(budget, spentPct);
+    return [{ side, moveNumber: budget.byMove, remainingMs, spentPct, isMet }];
+  });
+}
+
+/** Returns the points of the two clock curves at which a budget was checked. */
+export function getBudgetMarkers(game: TimedGame, budgets: readonly Budget[]): BudgetResult[] {
+  return budgets.flatMap((budget) => getBudgetResults(game, budget));
+}

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Budget } from '../../domain/coaching/budget';
+import { type BudgetResult, getBudgetResults } from '../../domain/coaching/budgetResults';
+import { type Game, getPlayerNames } from '../../domain/game/game';
+import { getBudgetLabel } from '../../i18n/coaching/budgetLabels';
+import { useLocalization } from '../../i18n/coaching/localization';
+import { getPlayerLabel } from '../../i18n/gameLabels';
+import { AppText } from '../primitives/AppText';
+import { Card } from '../primitives/Card';
+import { SideDot } from '../primitives/SideDot';
+import { SPACING } from '../theme/tokens';
+import { getBudgetAppearance } from './budgetAppearance';
+import { ToneBadge } from './ToneBadge';
+
+function BudgetResultRow({ name, result }: { name: string; result: BudgetResult }) {
+  const { t, formatPercent } = useLocalization();
+  const { tone, icon, labelKey } = getBudgetAppearance(result.isMet);
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.player}>
+        <SideDot side={result.side} />
+        <AppText variant="labelMedium" numberOfLines={1} style={styles.name}>
+          {getPlayerLabel(t, name, result.side)}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="textMuted">
+        {t('budgets.spent', { percent: formatPercent(result.spentPct / 100) })}
+      </AppText>
+      <ToneBadge tone={tone} icon={icon} label={t(labelKey)} />
+    </View>
+  );
+}
+
+/** Shows met or missed for each side. Renders nothing when `game` ended before every budget. */
+export function BudgetResultsCard({ game, budgets }: { game: Game; budgets: readonly Budget[] }) {
+  const localization = useLocalization();
+  const names = getPlayerNames(game);
+  const checkedBudgets = budgets
+    .map((budget) => ({ budget, results: getBudgetResults(game, budget) }))
+    .filter(({ results }) => results.length > 0);
+  if (checkedBudgets.length === 0) {
+    return null;
+  }
+  return (
+    <Card>
+      <AppText role="heading" variant="bodyStrong">
+        {localization.t('budgets.title')}
+      </AppText>
+      {checkedBudgets.map(({ budget, results }) => (
+        <View key={budget.id} style={styles.budget}>
+          <AppText variant="captionMedium" color="textMuted">
+            {getBudgetLabel(localization, budget)}
+          </AppText>
+          {results.map((result) => (
+            <BudgetResultRow key={result.side} name={names[result.side]} result={result} />
+          ))}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  budget: { gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  player: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  name: { flexShrink: 1 },
+});
