@@ -10,9 +10,10 @@ import { FieldError } from './FieldError';
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
+  onFocus?: () => void;
 }
 
-export function TextField({ label, error, style, ...inputProps }: TextFieldProps) {
+export function TextField({ label, error, onFocus, style, ...inputProps }: TextFieldProps) {
   const { colors, scheme, direction, usesSystemFont } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
@@ -27,7 +28,10 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
         maxFontSizeMultiplier={getMaxFontScale('body')}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={[
           getTextStyle('body', usesSystemFont),
