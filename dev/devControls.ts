@@ -7,8 +7,15 @@ import type { TimeControl } from '../src/domain/time-control/timeControl';
 import type { AppRuntime } from '../src/state/appRuntime';
 import { saveBudget } from '../src/storage/coaching/budgetRepository';
 import { saveTimeControl } from '../src/storage/timeControlRepository';
-import { seedGames } from '../test/builders/seedDatabase';
+import { seedGames, seedRecords } from '../test/builders/seedDatabase';
 import type { ServiceControls } from './createDevServices';
+import { SAMPLE_CONTROLS } from './sample-data/sampleControls';
+import { generateSampleGames } from './sample-data/sampleGames';
+
+const SAMPLE_BUDGETS = [
+  { id: 'sample-budget-1', byMove: 10, maxPctOfBase: 20 },
+  { id: 'sample-budget-2', byMove: 20, maxPctOfBase: 45 },
+];
 
 interface SeedData {
   games?: readonly Game[];
@@ -18,7 +25,7 @@ interface SeedData {
 
 /** Creates the operations of the dev menu, which browser tests also call. */
 export function createDevControls(runtime: AppRuntime, serviceControls: ServiceControls) {
-  const { database, queryClient, settingsStore } = runtime;
+  const { services, database, queryClient, settingsStore } = runtime;
 
   async function seedData({ games = [], controls = [], budgets = [] }: SeedData) {
     await seedGames(database, games);
@@ -27,8 +34,14 @@ export function createDevControls(runtime: AppRuntime, serviceControls: ServiceC
     await queryClient.invalidateQueries();
   }
 
+  async function loadSampleData() {
+    await seedRecords(database, generateSampleGames(services.timeSource.getEpochMs()));
+    await seedData({ controls: SAMPLE_CONTROLS, budgets: SAMPLE_BUDGETS });
+  }
+
   return {
     ...serviceControls,
+    loadSampleData,
     seedData,
     openRoute: (href: string) => router.navigate(href),
     updateSettings: (changes: Partial<Settings>) =>
