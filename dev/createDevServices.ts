@@ -6,6 +6,9 @@ import * as SQLite from 'expo-sqlite';
 import { openSqliteDatabase } from '../src/device/sqliteDatabase';
 import type { Services } from '../src/services/services';
 import { createEmitter } from '../test/fakes/createEmitter';
+import { createFakeBilling, LIFETIME_PURCHASE } from '../test/fakes/fakeBilling';
+import { browserFileService } from './stand-ins/browserFileService';
+import { FakeAdSlot } from './stand-ins/FakeAdSlot';
 
 export function createDevServices() {
   const calls = createEmitter<number>();
@@ -16,12 +19,15 @@ export function createDevServices() {
   let frozenAtMs: number | null = null;
   const getMonotonicMs = () => (frozenAtMs ?? performance.now()) + offsetMs;
   const resolve = () => Promise.resolve();
+  const billing = createFakeBilling(AsyncStorage, { getEpochMs: () => Date.now() });
   const services: Services = {
+    AdSlot: FakeAdSlot,
+    billing,
     analysis: { importGame: () => Promise.reject(new Error('analysis is not connected')) },
     appState: { isForeground: () => true, subscribe: appState.subscribe },
     audio: { prepareSounds: resolve, playSound: resolve },
     calls,
-    files: { shareFile: resolve, pickFile: () => Promise.resolve(null) },
+    files: browserFileService,
     haptics: { playVibration: resolve },
     keepAwake: { setKeepAwake: resolve },
     keyValueStore: AsyncStorage,
@@ -45,6 +51,10 @@ export function createDevServices() {
     logError: console.error,
   };
   const serviceControls = {
+    setPro: (isPro: boolean) => billing.setPurchases(isPro ? [LIFETIME_PURCHASE] : []),
+    setStoreFailing: (isFailing: boolean) => billing.setMode(isFailing ? 'failing' : 'approving'),
+    setStoreMode: billing.setMode,
+    setStorePurchases: billing.setPurchases,
     setOnline: (value: boolean) => {
       isOnline = value;
       network.emitValue(value);

@@ -1,4 +1,6 @@
+import type { AdSlot } from './adSlot';
 import type { AnalysisService } from './analysis';
+import type { BillingService } from './billing';
 import type { Database } from './database';
 import type {
   AppStateService,
@@ -14,9 +16,11 @@ import type { TimeSource } from './timeSource';
 
 /** Everything the app needs from the device. An entry point or a test passes it to the app. */
 export interface Services {
+  AdSlot: AdSlot;
   analysis: AnalysisService;
   appState: AppStateService;
   audio: AudioService;
+  billing: BillingService;
   calls: CallService;
   files: FileService;
   haptics: HapticsService;

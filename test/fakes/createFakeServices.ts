@@ -1,9 +1,12 @@
 import { jest } from '@jest/globals';
+import { createElement } from 'react';
 
+import type { AdSlotProps } from '../../src/services/adSlot';
 import type { Database } from '../../src/services/database';
 import type { FileFormat, FileService } from '../../src/services/files';
 import type { Services } from '../../src/services/services';
 import { createEmitter } from './createEmitter';
+import { createFakeBilling } from './fakeBilling';
 
 /** Monotonic time differs from touch time by this offset, as on a phone that has slept. */
 const SLEEP_OFFSET_MS = 5_000_000;
@@ -75,6 +78,11 @@ function createFakeFiles() {
   };
 }
 
+/** Loads the real banner on first render, because Node tests cannot import React Native. */
+function LazyProBanner(props: AdSlotProps) {
+  return createElement(jest.requireActual('../../src/ui/ads/ProBanner').ProBanner, props);
+}
+
 /** What survives a relaunch. */
 export interface FakeStorage {
   database: Database;
@@ -84,20 +92,22 @@ export interface FakeStorage {
 /** Creates services whose time follows Jest's timers and whose effects are mock functions. */
 export function createFakeServices({ database, storedItems }: FakeStorage) {
   const calls = createEmitter<number>();
+  const timeSource = createFakeTimeSource();
+  const getItem = async (key: string) => storedItems.get(key) ?? null;
+  const setItem = async (key: string, value: string) => {
+    storedItems.set(key, value);
+  };
   return {
+    AdSlot: LazyProBanner,
     analysis: { importGame: jest.fn(async () => 'https://lichess.org/abcd1234') },
     appState: createFakeAppState(),
     audio: { prepareSounds: jest.fn(async () => {}), playSound: jest.fn(async () => {}) },
+    billing: createFakeBilling({ getItem, setItem }, timeSource),
     calls: { subscribe: calls.subscribe, startCall: calls.emitValue },
     files: createFakeFiles(),
     haptics: { playVibration: jest.fn(async () => {}) },
     keepAwake: { setKeepAwake: jest.fn(async () => {}) },
-    keyValueStore: {
-      getItem: jest.fn(async (key: string) => storedItems.get(key) ?? null),
-      setItem: jest.fn(async (key: string, value: string) => {
-        storedItems.set(key, value);
-      }),
-    },
+    keyValueStore: { getItem: jest.fn(getItem), setItem: jest.fn(setItem) },
     locale: {
       getLanguageTags: () => ['en-GB'],
       getFirstWeekday: () => 1,
@@ -105,7 +115,7 @@ export function createFakeServices({ database, storedItems }: FakeStorage) {
     },
     network: createFakeNetwork(),
     speech: { speakText: jest.fn(async () => true), stopSpeaking: jest.fn(async () => {}) },
-    timeSource: createFakeTimeSource(),
+    timeSource,
     appVersion: '1.0.0',
     createId: () => crypto.randomUUID(),
     openDatabase: jest.fn(async () => database),

@@ -1,18 +1,111 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Entitlement, parseEntitlement } from '../../domain/entitlement/entitlement';
+import {
+  applyExpiry,
+  buildEntitlement,
+  buildOfflineEntitlement,
+  type Entitlement,
+  parseEntitlement,
+} from '../../domain/entitlement/entitlement';
+import type { ProductId } from '../../domain/entitlement/purchase';
 import type { Services } from '../../services/services';
 import { readStoredJson } from '../readStoredJson';
 
 export const ENTITLEMENT_STORAGE_KEY = 'entitlement';
 
+export type BillingOutcome = 'unlocked' | 'pending' | 'cancelled' | 'nothingToRestore';
+
 interface EntitlementState {
   entitlement: Entitlement;
+  /** Rejects, and keeps the entitlement, when the store fails. */
+  purchaseProduct: (productId: ProductId) => Promise<BillingOutcome>;
+  /** Rejects, and keeps the entitlement, when the store fails. */
+  restorePurchases: () => Promise<BillingOutcome>;
 }
 
 export type EntitlementStore = StoreApi<EntitlementState>;
 
+/** Resolves with the cached entitlement, and queries the store in the background. */
 export async function createEntitlementStore(services: Services): Promise<EntitlementStore> {
-  const entitlement = parseEntitlement(await readStoredJson(services, ENTITLEMENT_STORAGE_KEY));
-  return createStore<EntitlementState>(() => ({ entitlement }));
+  const { appState, billing, keyValueStore, network, timeSource, logError } = services;
+  const storedValue = await readStoredJson(services, ENTITLEMENT_STORAGE_KEY);
+  const store = createStore<EntitlementState>(() => ({
+    entitlement: parseEntitlement(storedValue),
+    purchaseProduct,
+    restorePurchases,
+  }));
+  let completedPurchaseCount = 0;
+
+  /** Never rejects: the query of the next launch repeats a failed write or acknowledgement. */
+  async function saveEntitlement(entitlement: Entitlement): Promise<void> {
+    store.setState({ entitlement });
+    await keyValueStore
+      .setItem(ENTITLEMENT_STORAGE_KEY, JSON.stringify(entitlement))
+      .catch(logError);
+    await billing.acknowledgePurchases().catch(logError);
+  }
+
+  async function queryEntitlement(): Promise<BillingOutcome> {
+    const initialPurchaseCount = completedPurchaseCount;
+    const purchases = await billing.queryPurchases();
+    const nowMs = timeSource.getEpochMs();
+    const cachedEntitlement = store.getState().entitlement;
+    const reportedEntitlement = buildEntitlement(purchases, nowMs);
+    if (cachedEntitlement.pro && !reportedEntitlement.pro) {
+      // The network state may still be unknown at launch. This rejects if the store is unreachable.
+      await billing.fetchOffers();
+    }
+    const entitlement = network.isOnline()
+      ? reportedEntitlement
+      : buildOfflineEntitlement(cachedEntitlement, purchases, nowMs);
+    const isStale = completedPurchaseCount !== initialPurchaseCount;
+    if (!isStale && (entitlement.pro || cachedEntitlement.pro)) {
+      await saveEntitlement(entitlement);
+    }
+    if (store.getState().entitlement.pro) {
+      return 'unlocked';
+    }
+    const hasPendingPurchase = purchases.some(({ purchaseState }) => purchaseState === 'pending');
+    return hasPendingPurchase ? 'pending' : 'nothingToRestore';
+  }
+
+  async function purchaseProduct(productId: ProductId): Promise<BillingOutcome> {
+    const purchase = await billing.requestPurchase(productId);
+    if (purchase === null) {
+      return 'cancelled';
+    }
+    if (purchase.purchaseState === 'pending') {
+      return 'pending';
+    }
+    const entitlement = buildEntitlement([purchase], timeSource.getEpochMs());
+    if (!entitlement.pro) {
+      // StoreKit returns an expired transaction again until that transaction is finished.
+      await billing.acknowledgePurchases();
+      throw new Error(`The store returned an expired transaction for productId ${productId}`);
+    }
+    completedPurchaseCount += 1;
+    await saveEntitlement(entitlement);
+    return 'unlocked';
+  }
+
+  async function restorePurchases(): Promise<BillingOutcome> {
+    return (await billing.syncPurchases()) ? queryEntitlement() : 'cancelled';
+  }
+
+  function refreshEntitlement(): void {
+    store.setState(({ entitlement }) => ({
+      entitlement: applyExpiry(entitlement, timeSource.getEpochMs()),
+    }));
+    queryEntitlement().catch(logError);
+  }
+
+  billing.subscribe(refreshEntitlement);
+  appState.subscribe((isForeground) => {
+    if (isForeground) refreshEntitlement();
+  });
+  network.subscribe((isOnline) => {
+    if (isOnline) refreshEntitlement();
+  });
+  refreshEntitlement();
+  return store;
 }
