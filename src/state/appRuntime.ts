@@ -4,7 +4,9 @@ import type { Database } from '../services/database';
 import type { Services } from '../services/services';
 import { migrateDatabase } from '../storage/migrations/migrateDatabase';
 import { createEntitlementStore, type EntitlementStore } from './entitlement/entitlementStore';
-import { createQueryClient } from './queryClient';
+import type { LiveGameStore } from './live-game/liveGameStore';
+import { openLiveGameStore } from './live-game/openLiveGameStore';
+import { createQueryClient, invalidateArchiveQueries } from './queryClient';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
 
 /** The long-lived objects of one launch. */
@@ -14,6 +16,7 @@ export interface AppRuntime {
   queryClient: QueryClient;
   settingsStore: SettingsStore;
   entitlementStore: EntitlementStore;
+  liveGameStore: LiveGameStore;
 }
 
 async function openMigratedDatabase(services: Services): Promise<Database> {
@@ -30,5 +33,12 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
     createEntitlementStore(services),
   ]);
   const queryClient = createQueryClient(services.logError);
-  return { services, database, queryClient, settingsStore, entitlementStore };
+  const liveGameStore = await openLiveGameStore({
+    services,
+    database,
+    getSettings: () => settingsStore.getState().settings,
+    isPro: () => entitlementStore.getState().entitlement.pro,
+    onRecordsSaved: () => void invalidateArchiveQueries(queryClient),
+  });
+  return { services, database, queryClient, settingsStore, entitlementStore, liveGameStore };
 }

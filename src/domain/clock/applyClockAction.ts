@@ -67,30 +67,51 @@ function applyActionBeforeDeadline(
   }
 }
 
-/**
- * Returns the clock after `action`, or the same `state` object when the action is ignored.
- * `timestampMs` is rounded to a whole millisecond and never precedes the last event.
- */
-export function applyClockAction(state: ClockState, action: ClockAction): ClockState {
-  const atMs = Math.max(Math.round(action.timestampMs), state.lastEventAtMs);
+/** Runs `transition` at `timestampMs`, or records the flag when the deadline has passed by then. */
+function applyTransition(
+  state: ClockState,
+  timestampMs: number,
+  transition: (baseState: ClockState, atMs: number) => ClockState,
+): ClockState {
+  const atMs = Math.max(Math.round(timestampMs), state.lastEventAtMs);
   const isPastDeadline = atMs >= getDeadlineMs(state);
 
-  function applyActionTo(baseState: ClockState): ClockState {
-    const nextState = applyActionBeforeDeadline(baseState, action, atMs);
+  function applyTransitionTo(baseState: ClockState): ClockState {
+    const nextState = transition(baseState, atMs);
     return nextState === baseState ? state : nextState;
   }
 
   switch (state.status) {
     case 'ready':
-      return applyActionTo({ ...state, originMs: atMs });
+      return applyTransitionTo({ ...state, originMs: atMs });
     case 'paused':
-      return applyActionTo(state);
+      return applyTransitionTo(state);
     case 'running':
-      return isPastDeadline ? recordFlag(state) : applyActionTo(state);
-    case 'flagged': {
+      return isPastDeadline ? recordFlag(state) : applyTransitionTo(state);
+    case 'flagged':
       // A touch or a call can be delivered after the flag although it happened before the deadline.
-      const revokesFlag = !isPastDeadline && (action.type === 'press' || action.type === 'pause');
-      return revokesFlag ? applyActionTo(revokeFlag(state)) : state;
-    }
+      return isPastDeadline ? state : applyTransitionTo(revokeFlag(state));
   }
+}
+
+/**
+ * Returns the clock after `action`, or the same `state` object when the action is ignored.
+ * `timestampMs` is rounded to a whole millisecond and never precedes the last event.
+ */
+export function applyClockAction(state: ClockState, action: ClockAction): ClockState {
+  const canRevokeFlag = action.type === 'press' || action.type === 'pause';
+  if (state.status === 'flagged' && !canRevokeFlag) {
+    return state;
+  }
+  return applyTransition(state, action.timestampMs, (baseState, atMs) =>
+    applyActionBeforeDeadline(baseState, action, atMs),
+  );
+}
+
+/**
+ * Presses the clock for a move on the board. Unlike a tap, it is never debounced, and it is the
+ * untimed first move also with a tournament start.
+ */
+export function applyMovePress(state: ClockState, timestampMs: number): ClockState {
+  return state.status === 'paused' ? state : applyTransition(state, timestampMs, endTurn);
 }

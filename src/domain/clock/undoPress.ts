@@ -1,5 +1,5 @@
 import { getMoveNumber, type Side, SIDES } from '../game/side';
-import { getDelayMs, MIN_CLOCK_MS } from '../time-control/timeControl';
+import { getDelayMs, MAX_CLOCK_MS, MIN_CLOCK_MS } from '../time-control/timeControl';
 import type { ClockEvent, PressEvent } from './clockEvent';
 import { type ClockState, getActiveSide, getRemainingMs } from './clockState';
 import { adjustClock, pauseClock } from './clockTransitions';
@@ -44,7 +44,7 @@ function restoreStateBeforePress(
 
 /**
  * Removes the last press and every later event, then applies the later adjustments again as
- * differences. A negative adjustment stops at `MIN_CLOCK_MS`, so an undo never causes a flag.
+ * differences. They stop at `MIN_CLOCK_MS` and `MAX_CLOCK_MS`, so an undo never causes a flag.
  */
 export function undoPress(state: ClockState, atMs: number): ClockState {
   const eventIndex = state.events.findLastIndex((event) => event.type === 'press');
@@ -57,7 +57,9 @@ export function undoPress(state: ClockState, atMs: number): ClockState {
     const restoredMs = getRemainingMs(nextState, side, atMs);
     const adjustedMs = restoredMs + sumAdjustmentsMs(state.events.slice(eventIndex), side);
     const minimumMs = Math.min(restoredMs, MIN_CLOCK_MS);
-    nextState = adjustClock(nextState, side, Math.max(adjustedMs, minimumMs), atMs);
+    const maximumMs = Math.max(restoredMs, MAX_CLOCK_MS);
+    const clockMs = Math.min(Math.max(adjustedMs, minimumMs), maximumMs);
+    nextState = adjustClock(nextState, side, clockMs, atMs);
   }
   const shouldPause = state.status === 'paused' && nextState.status === 'running';
   return shouldPause ? pauseClock(nextState, atMs) : nextState;
