@@ -1,3 +1,4 @@
+import type { GameListItem } from '../../domain/game/gameListItem';
 import type { GameRecord } from '../../domain/game/gameRecord';
 import type { SqlExecutor } from '../../services/database';
 import { writeGameSides } from '../coaching/writeGameSides';
@@ -7,8 +8,10 @@ import {
   buildGameRow,
   type GameContentRow,
   type GameRow,
+  parseGameListItem,
   parseGameRecord,
 } from './gameRows';
+import { writeDiaryEntries } from './writeDiaryEntries';
 
 const SELECT_RECORDS = 'SELECT * FROM games JOIN game_contents ON game_id = id';
 const RECORD_BATCH_SIZE = 50;
@@ -17,6 +20,7 @@ const RECORD_BATCH_SIZE = 50;
 export async function saveGame(transaction: SqlExecutor, record: GameRecord): Promise<void> {
   await upsertRow(transaction, 'games', buildGameRow(record));
   await upsertRow(transaction, 'game_contents', buildGameContentRow(record.game));
+  await writeDiaryEntries(transaction, record);
   await writeGameSides(transaction, record);
 }
 
@@ -28,18 +32,43 @@ export async function getGame(executor: SqlExecutor, gameId: string): Promise<Ga
   return row ? parseGameRecord(row) : null;
 }
 
-/** Yields every game in id order, holding one batch in memory at a time. */
+/** Returns the games whose moves equal `sanMoves`, by an index lookup. */
+export async function findGamesWithMoves(
+  executor: SqlExecutor,
+  sanMoves: readonly string[],
+): Promise<GameRecord[]> {
+  const rows = await executor.queryRows<GameRow & GameContentRow>(
+    `${SELECT_RECORDS} WHERE san_moves = ?`,
+    [sanMoves.join(' ')],
+  );
+  return rows.map(parseGameRecord);
+}
+
+/** Returns the list items of `gameIds`, newest first. Unknown ids are ignored. */
+export async function getGameListItems(
+  executor: SqlExecutor,
+  gameIds: readonly string[],
+): Promise<GameListItem[]> {
+  const rows = await executor.queryRows<Pick<GameRow, 'list_item_json'>>(
+    `SELECT list_item_json FROM games WHERE id IN (SELECT value FROM json_each(?))
+     ORDER BY started_at_ms DESC NULLS LAST, sequence DESC`,
+    [JSON.stringify(gameIds)],
+  );
+  return rows.map(parseGameListItem);
+}
+
+/** Yields every game in insertion order, holding one batch in memory at a time. */
 export async function* readGameBatches(executor: SqlExecutor): AsyncGenerator<GameRecord[]> {
-  let lastId: string | undefined = '';
-  while (lastId !== undefined) {
-    const rows: (GameRow & GameContentRow)[] = await executor.queryRows(
-      `${SELECT_RECORDS} WHERE id > ? ORDER BY id LIMIT ${RECORD_BATCH_SIZE}`,
-      [lastId],
+  let lastSequence: number | undefined = 0;
+  while (lastSequence !== undefined) {
+    const rows: (GameRow & GameContentRow & { sequence: number })[] = await executor.queryRows(
+      `${SELECT_RECORDS} WHERE sequence > ? ORDER BY sequence LIMIT ${RECORD_BATCH_SIZE}`,
+      [lastSequence],
     );
     if (rows.length > 0) {
       yield rows.map(parseGameRecord);
     }
-    lastId = rows.at(-1)?.id;
+    lastSequence = rows.at(-1)?.sequence;
   }
 }
 

@@ -6,8 +6,10 @@ import {
   type ImportedTags,
   type Termination,
 } from '../../domain/game/game';
+import type { GameListItem } from '../../domain/game/gameListItem';
 import type { BoardSummary, GameRecord } from '../../domain/game/gameRecord';
 import type { TimeControl } from '../../domain/time-control/timeControl';
+import { buildGameListItem } from './buildGameListItem';
 
 export interface GameRow {
   id: string;
@@ -21,6 +23,7 @@ export interface GameRow {
   imported_tags_json: string | null;
   started_at_ms: number | null;
   board_json: string | null;
+  list_item_json: string;
 }
 
 export interface GameContentRow {
@@ -51,6 +54,7 @@ export function buildGameRow({ game, board }: GameRecord): GameRow {
     imported_tags_json: serializeNullable(game.importedTags),
     started_at_ms: game.startedAt === null ? null : getStartEpochMs(game.startedAt),
     board_json: serializeNullable(board),
+    list_item_json: JSON.stringify(buildGameListItem({ game, board })),
   };
 }
 
@@ -81,4 +85,8 @@ export function parseGameRecord(row: GameRow & GameContentRow): GameRecord {
     },
     board: parseNullable(row.board_json) as BoardSummary | null,
   };
+}
+
+export function parseGameListItem(row: Pick<GameRow, 'list_item_json'>): GameListItem {
+  return JSON.parse(row.list_item_json) as GameListItem;
 }
