@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import type { ClockFace } from './clockFace';
+
+const ICON_SIZE_FRACTION = 0.46;
+
+interface FaceControlProps {
+  face: ClockFace;
+  icon: LucideIcon;
+  width: number;
+  height: number;
+  isFilled?: boolean;
+  isPressed?: boolean;
+  isDisabled?: boolean;
+  isSelected?: boolean;
+}
+
+/** Draws a control button in the colors of `face`. The caller handles its touches and labels it. */
+export function FaceControl({
+  face,
+  icon: Glyph,
+  width,
+  height,
+  isFilled = false,
+  isPressed = false,
+  isDisabled = false,
+  isSelected = false,
+}: FaceControlProps) {
+  const { control } = face;
+  const size = Math.min(width, height);
+  const backgroundColor = isSelected ? control.iconColor : control.backgroundColor;
+  const iconColor = isSelected ? control.backgroundColor : control.iconColor;
+  const borderRadius = control.isSquare ? size / 16 : size / 2;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.control,
+        { width, height, borderRadius, backgroundColor },
+        isPressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Glyph
+        size={size * ICON_SIZE_FRACTION}
+        color={iconColor}
+        fill={isFilled ? iconColor : 'none'}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  pressed: { opacity: 0.65, transform: [{ scale: 0.94 }] },
+  disabled: { opacity: 0.4 },
+});

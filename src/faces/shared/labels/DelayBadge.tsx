@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import { useHalf } from '../halfContext';
+import { FaceText } from './FaceText';
+
+export function DelayBadge({ text }: { text: string }) {
+  const { face, geometry, palette } = useHalf();
+  const { scale } = geometry;
+  return (
+    <View
+      style={{
+        paddingHorizontal: 9 * scale,
+        paddingVertical: 3 * scale,
+        borderRadius: face.control.isSquare ? 0 : 10 * scale,
+        backgroundColor: palette.label,
+      }}
+    >
+      <FaceText variant="small" color={palette.surface}>
+        {text}
+      </FaceText>
+    </View>
+  );
+}

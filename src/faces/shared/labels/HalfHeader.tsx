@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { HeaderProps } from '../../clockFace';
+import { useHalf } from '../halfContext';
+import { FaceText } from './FaceText';
+import { LabelGroup, LabelLine, LabelRegion } from './LabelLayout';
+import { PlayerLabel } from './PlayerLabel';
+
+/** The name and the move number as one phrase. Only the name is truncated. */
+export function InlineHeader({ side, name, moveText }: HeaderProps) {
+  return (
+    <LabelGroup>
+      <LabelLine>
+        <PlayerLabel side={side} name={name} />
+        {moveText !== undefined && (
+          <View>
+            <FaceText>{`· ${moveText}`}</FaceText>
+          </View>
+        )}
+      </LabelLine>
+    </LabelGroup>
+  );
+}
+
+function SpreadHeader({ side, name, moveText }: HeaderProps) {
+  return (
+    <>
+      <InlineHeader side={side} name={name} />
+      {moveText !== undefined && (
+        <View>
+          <FaceText>{moveText}</FaceText>
+        </View>
+      )}
+    </>
+  );
+}
+
+export const HalfHeader = memo(function HalfHeader({ side, name, moveText }: HeaderProps) {
+  const { face, geometry, regions } = useHalf();
+  const { isCentered = false } = face.labelStyle;
+  const { Header = isCentered ? InlineHeader : SpreadHeader } = face;
+  return (
+    <LabelRegion box={regions.header} justifyContent={isCentered ? 'center' : 'space-between'}>
+      {geometry.shape === 'full' ? (
+        <Header side={side} name={name} moveText={moveText} />
+      ) : (
+        <LabelGroup isCentered={isCentered}>
+          <LabelLine>
+            <PlayerLabel side={side} name={name} />
+          </LabelLine>
+          {moveText !== undefined && <FaceText variant="small">{moveText}</FaceText>}
+        </LabelGroup>
+      )}
+    </LabelRegion>
+  );
+});

@@ -1,0 +1,66 @@
+import { type Box, insetBox, sliceBottom, sliceTop, trimBox } from './box';
+import type { HalfGeometry, HalfShape } from './halfGeometry';
+
+export interface HalfRegions {
+  /** Holds the name and the move number. Without a `footer`, it holds every label. */
+  header: Box;
+  digits: Box;
+  footer?: Box;
+  gauge?: Box;
+}
+
+export const HEADER_HEIGHT = 30;
+export const FOOTER_HEIGHT = 46;
+const REGION_GAP = 8;
+const ROW_LABEL_FRACTION = 0.4;
+
+const PANEL_PADDINGS = {
+  full: { horizontal: 24, vertical: 20 },
+  row: { horizontal: 22, vertical: 10 },
+  column: { horizontal: 16, vertical: 20 },
+};
+
+function splitRow(content: Box, gaugeHeight: number): HalfRegions {
+  const labelWidth = content.width * ROW_LABEL_FRACTION;
+  const timeBox = insetBox(
+    trimBox(content, { left: labelWidth + REGION_GAP }),
+    0,
+    content.height * 0.08,
+  );
+  const header = { ...content, width: labelWidth };
+  if (gaugeHeight === 0) {
+    return { header, digits: timeBox };
+  }
+  const gauge = sliceBottom(timeBox, gaugeHeight / 2);
+  return { header, gauge, digits: trimBox(timeBox, { bottom: gauge.height + REGION_GAP }) };
+}
+
+function splitColumn(content: Box, gaugeHeight: number): HalfRegions {
+  const header = sliceTop(content, HEADER_HEIGHT);
+  const footer = sliceBottom(content, FOOTER_HEIGHT);
+  const timeBox = trimBox(content, { top: HEADER_HEIGHT + REGION_GAP, bottom: FOOTER_HEIGHT });
+  if (gaugeHeight === 0) {
+    return { header, footer, digits: insetBox(timeBox, 4, REGION_GAP) };
+  }
+  const gauge = sliceBottom(timeBox, gaugeHeight);
+  const digits = insetBox(trimBox(timeBox, { bottom: gaugeHeight }), 0, REGION_GAP);
+  return { header, footer, gauge, digits };
+}
+
+/** Divides `content` among the labels, the digits and a horizontal gauge of `gaugeHeight`. */
+export function splitContent(content: Box, shape: HalfShape, gaugeHeight = 0): HalfRegions {
+  return shape === 'row' ? splitRow(content, gaugeHeight) : splitColumn(content, gaugeHeight);
+}
+
+/** Returns the part of `box` that is clear of its rounded corners. */
+export function getPaddedBox(box: Box, shape: HalfShape): Box {
+  const { horizontal, vertical } = PANEL_PADDINGS[shape];
+  return insetBox(box, horizontal, vertical);
+}
+
+/** Returns the regions of a face that fills `panel`. They stay inside the safe area. */
+export function getPanelRegions({ panel, frame, shape }: HalfGeometry): HalfRegions {
+  const content = getPaddedBox(panel, shape);
+  const height = Math.min(content.height, frame.y + frame.height - content.y);
+  return splitContent({ ...content, height }, shape);
+}
