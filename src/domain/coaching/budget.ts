@@ -22,3 +22,9 @@ export function getReserveMs(limit: BudgetLimit, baseMs: number): number {
 export function isBudgetMet(limit: BudgetLimit, spentPct: number): boolean {
   return spentPct <= limit.maxPctOfBase;
 }
+
+/** A budget with a player's latest games that reached its move, oldest first. */
+export interface BudgetHistory {
+  budget: Budget;
+  games: { gameId: string; isMet: boolean }[];
+}

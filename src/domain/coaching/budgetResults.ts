@@ -1,7 +1,7 @@
-import { getPressEvents } from '../clock/clockEvent';
 import type { Game } from '../game/game';
 import { type Side, SIDES } from '../game/side';
 import { type Budget, isBudgetMet } from './budget';
+import { listSidePresses } from './moveSegments';
 
 type TimedGame = Pick<Game, 'controlSnapshot' | 'events'>;
 
@@ -44,8 +44,7 @@ export function getBudgetResults(game: TimedGame, budget: Budget): BudgetResult[
   const moveIndex = budget.byMove - 1;
   return SIDES.flatMap((side) => {
     const spentPct = listSpentPcts(game, side)[moveIndex] ?? null;
-    const presses = getPressEvents(game.events).filter((press) => press.side === side);
-    const remainingMs = presses[moveIndex]?.clockMs ?? null;
+    const remainingMs = listSidePresses(game, side)[moveIndex]?.clockMs ?? null;
     if (spentPct === null || remainingMs === null) {
       return [];
     }

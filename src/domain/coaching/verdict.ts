@@ -1,6 +1,7 @@
-import { getPressEvents, getRemainingAtPressMs } from '../clock/clockEvent';
+import { getRemainingAtPressMs } from '../clock/clockEvent';
 import { type Game, getFlaggedSide } from '../game/game';
 import type { Side } from '../game/side';
+import { listSidePresses } from './moveSegments';
 
 export const VERDICTS = ['clean', 'scrambled', 'flagged'] as const;
 export type Verdict = (typeof VERDICTS)[number];
@@ -26,7 +27,7 @@ export function getVerdictEvidence(game: Game, side: Side): VerdictEvidence | nu
   if (game.termination === 'abandoned' || game.controlSnapshot === null || !hasClockData) {
     return null;
   }
-  const presses = getPressEvents(game.events).filter((press) => press.side === side);
+  const presses = listSidePresses(game, side);
   if (getFlaggedSide(game) === side) {
     return { verdict: 'flagged', moveNumber: presses.length + 1 };
   }
