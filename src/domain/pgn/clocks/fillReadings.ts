@@ -1,0 +1,42 @@
+import { SECOND_MS } from '../../clock/duration';
+import { mapSides, type Side } from '../../game/side';
+import { getInitialMs, getPeriodAddedMs, type TimeControl } from '../../time-control/timeControl';
+import { type GameTimes, getDeductedMs, getFischerIncMs, type MoveTime } from './moveTimes';
+
+/** Rounded elapsed times can add up to slightly more than the clock had. */
+const OVERRUN_TOLERANCE_MS = 2 * SECOND_MS;
+
+function fillSideReadings(
+  moveTimes: readonly MoveTime[],
+  control: TimeControl,
+  side: Side,
+): MoveTime[] {
+  const sideControl = control[side];
+
+  function computeReadingMs(previousMs: number, elapsedMs: number, moveNumber: number) {
+    const remainingMs = previousMs - getDeductedMs(sideControl, moveNumber, elapsedMs);
+    if (remainingMs < -OVERRUN_TOLERANCE_MS) {
+      return null;
+    }
+    const isUntimed = moveNumber === 1 && elapsedMs === 0;
+    const incMs = isUntimed ? 0 : getFischerIncMs(sideControl, moveNumber);
+    return Math.max(0, remainingMs) + incMs + getPeriodAddedMs(sideControl, moveNumber);
+  }
+
+  let lastClockMs: number | null = getInitialMs(control, side);
+  return moveTimes.map(({ clockMs, elapsedMs }, moveIndex) => {
+    lastClockMs =
+      clockMs === null && lastClockMs !== null && elapsedMs !== null
+        ? computeReadingMs(lastClockMs, elapsedMs, moveIndex + 1)
+        : clockMs;
+    return { clockMs: lastClockMs, elapsedMs };
+  });
+}
+
+/**
+ * Computes each missing reading from the previous one and the elapsed time. It stays null where
+ * either is unknown, or where the elapsed time exceeds what `control` allows.
+ */
+export function fillReadings(times: GameTimes, control: TimeControl): GameTimes {
+  return mapSides((side) => fillSideReadings(times[side], control, side));
+}
