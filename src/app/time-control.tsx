@@ -1,0 +1,1 @@
+export { TimeControlScreen as default } from '../features/time-control/TimeControlScreen';
