@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../ui/screen/Screen';
 import { TabHeader } from '../../ui/screen/TabHeader';
+import { AppearanceCard } from './AppearanceCard';
+import { FeedbackCard } from './FeedbackCard';
+import { LinksCard } from './LinksCard';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen hasTabBar header={<TabHeader title={t('app.tabs.settings')} />}>
-      {null}
+      <FeedbackCard />
+      <AppearanceCard />
+      <LinksCard />
     </Screen>
   );
 }
