@@ -1,5 +1,4 @@
 // Writes the move sequences of the dev menu's sample games: book openings, then a one-ply search.
-// Usage: node scripts/runTypeScript.mjs scripts/generateSampleMoves.ts
 import { writeFileSync } from 'node:fs';
 
 import { Chess, type Move, type Square } from 'chess.js';

@@ -38,7 +38,7 @@ const OPPONENT_NAMES = [
 ];
 const CONTROLS = STANDARD_PRESETS.filter(({ id }) => id === 'blitz' || id === 'rapid');
 /** The probability of playing, in percent, from Sunday to Saturday. The club meets on Thursday. */
-const PLAY_PERCENT_BY_WEEKDAY = [25, 10, 20, 10, 100, 15, 60];
+const PLAY_PERCENT_BY_WEEKDAY = [30, 15, 30, 15, 100, 20, 70];
 const MIN_THINK_MS = 400;
 
 interface Pairing {
@@ -69,7 +69,8 @@ function generateThinkTimesMs(
     const phaseFactor = Math.min(1, (getMoveNumber(plyIndex) / 12) ** 2);
     const noiseFactor = 0.3 + 2.9 * (random.getInteger(0, 100) / 100) ** 3;
     const meanThinkMs = (remainingMs[side] * spendRates[side] + incMs * 0.55) * phaseFactor;
-    const thinkMs = MIN_THINK_MS + Math.round(meanThinkMs * noiseFactor);
+    const maxThinkMs = drawBoolean(random, 85) ? remainingMs[side] / 2 : Infinity;
+    const thinkMs = MIN_THINK_MS + Math.round(Math.min(meanThinkMs * noiseFactor, maxThinkMs));
     thinkTimesMs.push(thinkMs);
     if (thinkMs >= remainingMs[side]) break;
     remainingMs[side] += incMs - thinkMs;
