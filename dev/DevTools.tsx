@@ -1,13 +1,29 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppRuntime } from '../src/state/useAppRuntime';
 import type { ServiceControls } from './createDevServices';
 import { createDevControls } from './devControls';
+import { DevMenu } from './DevMenu';
 
+/** Offers the dev controls to people as a menu, and to browser tests as `globalThis.devControls`. */
 export function DevTools({ serviceControls }: { serviceControls: ServiceControls }) {
   const runtime = useAppRuntime();
+  const controls = useMemo(
+    () => createDevControls(runtime, serviceControls),
+    [runtime, serviceControls],
+  );
   useEffect(() => {
-    globalThis.devControls = createDevControls(runtime, serviceControls);
-  }, [runtime, serviceControls]);
-  return null;
+    globalThis.devControls = controls;
+  }, [controls]);
+  return (
+    <SafeAreaProvider style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <DevMenu controls={controls} />
+    </SafeAreaProvider>
+  );
 }
+
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'box-none' },
+});
