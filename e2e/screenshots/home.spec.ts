@@ -1,9 +1,36 @@
 import { test } from '@playwright/test';
 
-import { openApp } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { SAMPLE_CONTROLS } from '../../dev/sample-data/sampleControls';
+import { buildGame } from '../../test/builders/buildGame';
+import { callDevControl, openApp, tapButton } from '../support/app';
+import { captureScreen, captureState } from '../support/capture';
 
-test('first launch', async ({ page }) => {
+test('Home', async ({ page }) => {
   await openApp(page);
-  await captureScreen(page, 'home-first-launch');
+  await captureState(page, 'home-first-launch');
+
+  await callDevControl(page, 'seedData', {
+    controls: SAMPLE_CONTROLS,
+    games: [buildGame({ whiteName: 'Priya', blackName: 'Mateo' })],
+  });
+  await callDevControl(page, 'updateSettings', {
+    lastControlId: 'blitz',
+    playerNames: { white: 'Ana', black: 'Ben' },
+  });
+  await captureScreen(page, 'home-free-with-banner');
+
+  await callDevControl(page, 'setPro', true);
+  await captureState(page, 'home-returning');
+
+  await tapButton(page, 'Name of the White player');
+  await captureState(page, 'home-player-names');
+  await tapButton(page, 'Cancel');
+
+  await callDevControl(page, 'updateSettings', { lastControlId: 'tournament-three-periods' });
+  await tapButton(page, 'Options for League night');
+  await captureState(page, 'home-control-menu');
+  await page.keyboard.press('Escape');
+
+  await tapButton(page, 'Tournament presets');
+  await captureScreen(page, 'home-tournament-presets');
 });

@@ -24,9 +24,13 @@ export async function waitForStartup(page: Page) {
   });
 }
 
-/** Opens a fresh install of the dev entry on a phone. */
+/** Opens a fresh install of the dev entry on a phone. Requests to other hosts are blocked. */
 export async function openApp(page: Page, path = '/') {
   page.on('pageerror', (error) => console.error(error));
+  await page.context().route(
+    (url) => url.hostname !== 'localhost',
+    (route) => route.abort(),
+  );
   await page.goto(path);
   await waitForStartup(page);
   await emulateDevice(page, 'phone');

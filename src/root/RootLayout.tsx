@@ -4,7 +4,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useTheme } from '../ui/theme/theme';
 
-const MODAL_ROUTE_NAMES = ['paywall', 'time-control'];
+/** The legal pages are modal because iOS can show only another modal above the Paywall. */
+const MODAL_ROUTE_NAMES = ['time-control', 'paywall', 'terms', 'privacy'];
 
 export function RootLayout() {
   const { colors, scheme, direction } = useTheme();

@@ -5,6 +5,7 @@ import { TabHeader } from '../../ui/screen/TabHeader';
 import { AppearanceCard } from './AppearanceCard';
 import { FeedbackCard } from './FeedbackCard';
 import { LinksCard } from './LinksCard';
+import { PlanCard } from './PlanCard';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export function SettingsScreen() {
     <Screen hasTabBar header={<TabHeader title={t('app.tabs.settings')} />}>
       <FeedbackCard />
       <AppearanceCard />
+      <PlanCard />
       <LinksCard />
     </Screen>
   );

@@ -13,6 +13,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Fixed below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Fixed below the content without margins, so it takes no space when it renders nothing. */
+  banner?: ReactNode;
   /** True in a tab, where the tab bar covers the bottom inset. */
   hasTabBar?: boolean;
   /** When false, `children` fill the screen without margins and handle their own overflow. */
@@ -24,6 +26,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  banner,
   hasTabBar = false,
   isScrollable = true,
   children,
@@ -62,6 +65,7 @@ export function Screen({
           )}
           {isFocused && <ToastView bottomInset={contentInset} />}
         </View>
+        {banner}
         {footer ? (
           <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>{footer}</View>
         ) : null}

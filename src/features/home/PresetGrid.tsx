@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCategory } from '../../domain/time-control/category';
+import { formatControlNotation } from '../../domain/time-control/notation';
+import { STANDARD_PRESETS } from '../../domain/time-control/presets';
+import type { TimeControl } from '../../domain/time-control/timeControl';
+import { getControlLabel } from '../../i18n/gameLabels';
+import { AppText } from '../../ui/primitives/AppText';
+import { Icon } from '../../ui/primitives/Icon';
+import { Touchable } from '../../ui/primitives/Touchable';
+import { useTheme } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
+import { CATEGORY_ICONS } from './categoryIcons';
+
+export function PresetGrid({ onSelect }: { onSelect: (control: TimeControl) => void }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.grid}>
+      {STANDARD_PRESETS.map((preset) => (
+        <Touchable
+          key={preset.id}
+          aria-label={getControlLabel(t, preset)}
+          onPress={() => onSelect(preset)}
+          style={[styles.tile, { backgroundColor: colors.surface }]}
+        >
+          <View style={[styles.iconTile, { backgroundColor: colors.accentContainer }]}>
+            <Icon icon={CATEGORY_ICONS[getCategory(preset)]} color="accent" />
+          </View>
+          <View style={styles.texts}>
+            <AppText variant="numeral">{formatControlNotation(preset)}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {t(`chess.category.${getCategory(preset)}`)}
+            </AppText>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  iconTile: { marginHorizontal: SPACING.md, padding: 10, borderRadius: RADIUS.field },
+  texts: { flexShrink: 1 },
+});
