@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import type { SideControl } from '../time-control/timeControl';
+
 export const MAX_BUDGET_MOVE = 150;
 export const MAX_BUDGET_PCT = 100;
 
@@ -14,9 +16,12 @@ export const budgetSchema = z.object({
 export type Budget = z.infer<typeof budgetSchema>;
 export type BudgetLimit = Omit<Budget, 'id'>;
 
-/** Returns the part of `baseMs` that must be left after move `limit.byMove`. */
-export function getReserveMs(limit: BudgetLimit, baseMs: number): number {
-  return (baseMs * (100 - limit.maxPctOfBase)) / 100;
+/** Returns the lowest clock reading that meets `limit`, before a period that opens at its move. */
+export function getReserveMs(limit: BudgetLimit, control: SideControl): number {
+  const periodMs = control.additionalPeriods
+    .filter((period) => period.afterMoveNumber < limit.byMove)
+    .reduce((totalMs, period) => totalMs + period.addedMs, 0);
+  return (control.baseMs * (100 - limit.maxPctOfBase)) / 100 + periodMs;
 }
 
 export function isBudgetMet(limit: BudgetLimit, spentPct: number): boolean {
@@ -27,4 +32,10 @@ export function isBudgetMet(limit: BudgetLimit, spentPct: number): boolean {
 export interface BudgetHistory {
   budget: Budget;
   games: { gameId: string; isMet: boolean }[];
+}
+
+export interface BudgetOverview {
+  histories: BudgetHistory[];
+  /** The control in which the budgets are shown as clock times. */
+  exampleControl: SideControl;
 }

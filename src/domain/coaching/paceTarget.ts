@@ -5,7 +5,7 @@ import { type Budget, getReserveMs } from './budget';
 
 export interface PaceTarget {
   byMove: number;
-  /** The clock reading that meets the budget, before a period that starts at `byMove`. */
+  /** The clock reading that meets the budget. */
   remainingMs: number;
 }
 
@@ -23,15 +23,11 @@ export function getPaceTarget(
   if (budget === undefined) {
     return null;
   }
-  const { baseMs, additionalPeriods } = control[side];
-  const periodMs = additionalPeriods
-    .filter((period) => period.afterMoveNumber < budget.byMove)
-    .reduce((totalMs, period) => totalMs + period.addedMs, 0);
   const adjustmentMs = sideEvents
     .filter((event) => event.type === 'adjust')
     .reduce((totalMs, event) => totalMs + event.deltaMs, 0);
   return {
     byMove: budget.byMove,
-    remainingMs: Math.max(0, getReserveMs(budget, baseMs) + periodMs + adjustmentMs),
+    remainingMs: Math.max(0, getReserveMs(budget, control[side]) + adjustmentMs),
   };
 }

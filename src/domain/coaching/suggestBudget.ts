@@ -1,6 +1,7 @@
 import { type BudgetLimit, MAX_BUDGET_PCT } from './budget';
 import { MIN_COMPARED_GAME_COUNT } from './comparison';
 import { getSegmentMoves, type SegmentAverage } from './moveSegments';
+import type { TimeCoach } from './timeCoach';
 
 const PCT_STEP = 5;
 /** A player with time trouble is asked to spend this ratio of the current average. */
@@ -22,10 +23,8 @@ function getTargetPct(spentPct: number, hasTimeTrouble: boolean): number {
  * Suggests a budget that ends with the segment of the longest think time. Without time trouble, it
  * keeps the current pace. Returns null unless two segments have enough games to be compared.
  */
-export function suggestBudget(
-  segments: readonly SegmentAverage[],
-  hasTimeTrouble: boolean,
-): BudgetSuggestion | null {
+export function suggestBudget({ segments, overall }: TimeCoach): BudgetSuggestion | null {
+  const hasTimeTrouble = (overall.timeTroubleShare?.value ?? 0) > 0;
   const [costliest, runnerUp] = segments
     .filter(({ gameCount }) => gameCount >= MIN_COMPARED_GAME_COUNT)
     // A later period allows spending more than the base time, which no budget can express.
@@ -43,4 +42,9 @@ export function suggestBudget(
       maxPctOfBase: getTargetPct(costliest.spentPct, hasTimeTrouble),
     },
   };
+}
+
+/** Returns how many more games must complete the second segment before there is a suggestion. */
+export function countGamesUntilSuggestion(segments: readonly SegmentAverage[]): number {
+  return Math.max(0, MIN_COMPARED_GAME_COUNT - (segments[1]?.gameCount ?? 0));
 }

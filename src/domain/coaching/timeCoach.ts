@@ -26,8 +26,8 @@ export interface TimeCoach {
   playerKey: string | null;
   category: Category;
   interval: TrendInterval;
-  /** The start of the latest game. The trend ends with its week or month. */
-  anchorMs: number;
+  /** The start of the latest game, when the trend ends before the current week or month. */
+  pastEndMs: number | null;
   /** All games of the category, those with an unknown date included. */
   overall: TimeSummary;
   segments: SegmentAverage[];

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import type { Budget } from '../../domain/coaching/budget';
+import { getBudgetOverview } from '../../storage/coaching/budgetHistoryRepository';
 import { deleteBudget, listBudgets, saveBudget } from '../../storage/coaching/budgetRepository';
 import { useIsPro } from '../entitlement/useEntitlement';
 import { ARCHIVE_QUERY_KEY } from '../queryClient';
@@ -19,6 +20,14 @@ export function useActiveBudgets(): readonly Budget[] {
   const isPro = useIsPro();
   const { data: budgets = NO_BUDGETS } = useBudgetsQuery();
   return isPro ? budgets : NO_BUDGETS;
+}
+
+export function useBudgetOverviewQuery(playerKey: string | null) {
+  const { database } = useAppRuntime();
+  return useQuery({
+    queryKey: [...queryKey, 'overview', playerKey],
+    queryFn: () => getBudgetOverview(database, playerKey),
+  });
 }
 
 export function useSaveBudgetMutation() {

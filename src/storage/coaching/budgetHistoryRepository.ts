@@ -1,4 +1,9 @@
-import { type Budget, type BudgetHistory, isBudgetMet } from '../../domain/coaching/budget';
+import {
+  type Budget,
+  type BudgetHistory,
+  type BudgetOverview,
+  isBudgetMet,
+} from '../../domain/coaching/budget';
 import type { Side } from '../../domain/game/side';
 import { DEFAULT_CONTROL } from '../../domain/time-control/presets';
 import type { SideControl } from '../../domain/time-control/timeControl';
@@ -31,16 +36,8 @@ async function getBudgetHistory(
   return { budget, games: games.reverse() };
 }
 
-export async function listBudgetHistories(
-  executor: SqlExecutor,
-  playerKey: string | null,
-): Promise<BudgetHistory[]> {
-  const budgets = await listBudgets(executor);
-  return Promise.all(budgets.map((budget) => getBudgetHistory(executor, playerKey, budget)));
-}
-
 /** Returns the control that illustrates a budget: the player's latest, or else the default. */
-export async function getExampleControl(
+async function getExampleControl(
   executor: SqlExecutor,
   playerKey: string | null,
 ): Promise<SideControl> {
@@ -55,4 +52,15 @@ export async function getExampleControl(
   }
   const record = await getGame(executor, row.gameId);
   return (record?.game.controlSnapshot ?? DEFAULT_CONTROL)[row.side];
+}
+
+export async function getBudgetOverview(
+  executor: SqlExecutor,
+  playerKey: string | null,
+): Promise<BudgetOverview> {
+  const budgets = await listBudgets(executor);
+  const histories = await Promise.all(
+    budgets.map((budget) => getBudgetHistory(executor, playerKey, budget)),
+  );
+  return { histories, exampleControl: await getExampleControl(executor, playerKey) };
 }

@@ -1,20 +1,22 @@
 import { getDayRange } from '../../domain/coaching/dateRanges';
 import type { SideFilter } from '../../domain/coaching/sideFilter';
+import type { GameListItem } from '../../domain/game/gameListItem';
 import type { SqlExecutor } from '../../services/database';
+import { getGameListItems } from '../games/gameRepository';
 import { buildSideCondition } from './buildSideCondition';
 
-/** Returns the ids newest first, with unknown dates last. */
-export async function listFilteredGameIds(
+/** Returns the games newest first, with unknown dates last. */
+export async function listFilteredGames(
   executor: SqlExecutor,
   filter: SideFilter,
-): Promise<string[]> {
+): Promise<GameListItem[]> {
   const { condition, parameters } = buildSideCondition(filter);
   const rows = await executor.queryRows<{ gameId: string }>(
-    `SELECT game_id AS gameId FROM game_sides WHERE ${condition}
-     GROUP BY started_at_ms, game_id ORDER BY started_at_ms DESC, game_id DESC`,
+    `SELECT game_id AS gameId FROM game_sides WHERE ${condition}`,
     parameters,
   );
-  return rows.map(({ gameId }) => gameId);
+  const gameIds = rows.map(({ gameId }) => gameId);
+  return getGameListItems(executor, gameIds);
 }
 
 /** Returns the earliest (`MIN`) or latest (`MAX`) start, or null when no dated game matches. */

@@ -5,6 +5,7 @@ import type {
 } from '../../domain/coaching/scoreRecord';
 import type { SideFilter } from '../../domain/coaching/sideFilter';
 import type { SqlExecutor } from '../../services/database';
+import { listPlayers } from '../games/playerRepository';
 import { buildSideCondition } from './buildSideCondition';
 
 const SCORE_COLUMNS =
@@ -16,17 +17,19 @@ const OPENING_COLUMNS = `opening_family AS family, ${SCORE_COLUMNS},
 type OpeningRow = OpeningRecord & { positionKey: string };
 
 /** Returns the record against each named opponent, most played first. */
-export function listOpponentRecords(
+export async function listOpponentRecords(
   executor: SqlExecutor,
   playerKey: string,
 ): Promise<OpponentRecord[]> {
-  return executor.queryRows<OpponentRecord>(
+  const rows = await executor.queryRows<Omit<OpponentRecord, 'name'>>(
     `SELECT opponent_key AS opponentKey, ${SCORE_COLUMNS}
      FROM game_sides
      WHERE player_key = ? AND opponent_key NOT IN ('', player_key) AND score IS NOT NULL
      GROUP BY opponent_key ORDER BY COUNT(*) DESC, opponent_key`,
     [playerKey],
   );
+  const names = new Map((await listPlayers(executor)).map(({ key, name }) => [key, name]));
+  return rows.map((row) => ({ ...row, name: names.get(row.opponentKey) ?? row.opponentKey }));
 }
 
 /** Returns the opening families with their variations, both most played first. */

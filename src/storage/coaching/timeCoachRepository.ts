@@ -73,5 +73,6 @@ export async function getTimeCoach(
       })),
     ),
   ]);
-  return { playerKey, category, interval, anchorMs, overall, segments, buckets, previous, recent };
+  const pastEndMs = ranges.recent.endMs <= nowMs ? anchorMs : null;
+  return { playerKey, category, interval, pastEndMs, overall, segments, buckets, previous, recent };
 }

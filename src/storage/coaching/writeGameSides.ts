@@ -1,4 +1,3 @@
-import { getPressEvents } from '../../domain/clock/clockEvent';
 import { listSpentPcts } from '../../domain/coaching/budgetResults';
 import {
   getMove40RemainingMs,
@@ -10,6 +9,7 @@ import { getVerdict } from '../../domain/coaching/verdict';
 import { getPlayerNames, getScore, getStartEpochMs } from '../../domain/game/game';
 import type { GameRecord } from '../../domain/game/gameRecord';
 import { getPlayerKey } from '../../domain/game/playerName';
+import { getPlayerStats } from '../../domain/game/playerStats';
 import { getOpponent, type Side, SIDES } from '../../domain/game/side';
 import { getCategory } from '../../domain/time-control/category';
 import type { SqlExecutor } from '../../services/database';
@@ -20,8 +20,8 @@ function buildGameColumns({ game, board }: GameRecord) {
   return {
     game_id: game.id,
     started_at_ms: game.startedAt === null ? null : getStartEpochMs(game.startedAt),
-    duration_ms: getPressEvents(game.events).reduce(
-      (totalMs, press) => totalMs + (press.thinkMs ?? 0),
+    duration_ms: SIDES.reduce(
+      (totalMs, side) => totalMs + (getPlayerStats(game, side).usedMs ?? 0),
       0,
     ),
     category: game.controlSnapshot === null ? null : getCategory(game.controlSnapshot),

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Budget } from '../../domain/coaching/budget';
 import { type BudgetResult, getBudgetResults } from '../../domain/coaching/budgetResults';
 import { type Game, getPlayerNames } from '../../domain/game/game';
-import { getBudgetLabel } from '../../i18n/coaching/budgetLabels';
-import { useLocalization } from '../../i18n/coaching/localization';
 import { getPlayerLabel } from '../../i18n/gameLabels';
+import { describeBudget } from '../../reports/coachingDescriptions';
+import { useTextContext } from '../charts/useGameText';
 import { AppText } from '../primitives/AppText';
 import { Card } from '../primitives/Card';
 import { SideDot } from '../primitives/SideDot';
@@ -14,7 +14,7 @@ import { getBudgetAppearance } from './budgetAppearance';
 import { ToneBadge } from './ToneBadge';
 
 function BudgetResultRow({ name, result }: { name: string; result: BudgetResult }) {
-  const { t, formatPercent } = useLocalization();
+  const { t, formatters } = useTextContext();
   const { tone, icon, labelKey } = getBudgetAppearance(result.isMet);
   return (
     <View accessible style={styles.row}>
@@ -25,7 +25,7 @@ function BudgetResultRow({ name, result }: { name: string; result: BudgetResult 
         </AppText>
       </View>
       <AppText variant="caption" color="textMuted">
-        {t('budgets.spent', { percent: formatPercent(result.spentPct / 100) })}
+        {t('budgets.spent', { percent: formatters.formatPercent(result.spentPct / 100) })}
       </AppText>
       <ToneBadge tone={tone} icon={icon} label={t(labelKey)} />
     </View>
@@ -34,7 +34,7 @@ function BudgetResultRow({ name, result }: { name: string; result: BudgetResult 
 
 /** Shows met or missed for each side. Renders nothing when `game` ended before every budget. */
 export function BudgetResultsCard({ game, budgets }: { game: Game; budgets: readonly Budget[] }) {
-  const localization = useLocalization();
+  const context = useTextContext();
   const names = getPlayerNames(game);
   const checkedBudgets = budgets
     .map((budget) => ({ budget, results: getBudgetResults(game, budget) }))
@@ -45,12 +45,12 @@ export function BudgetResultsCard({ game, budgets }: { game: Game; budgets: read
   return (
     <Card>
       <AppText role="heading" variant="bodyStrong">
-        {localization.t('budgets.title')}
+        {context.t('budgets.title')}
       </AppText>
       {checkedBudgets.map(({ budget, results }) => (
         <View key={budget.id} style={styles.budget}>
           <AppText variant="captionMedium" color="textMuted">
-            {getBudgetLabel(localization, budget)}
+            {describeBudget(context, budget)}
           </AppText>
           {results.map((result) => (
             <BudgetResultRow key={result.side} name={names[result.side]} result={result} />

@@ -4,15 +4,18 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
 import type { Verdict } from '../../domain/coaching/verdict';
+import { VERDICT_COLORS } from '../../graphics/coachingColors';
 import { ToneBadge } from './ToneBadge';
 
-const VERDICT_APPEARANCES = {
-  clean: { tone: 'positive', icon: Check },
-  scrambled: { tone: 'warning', icon: Zap },
-  flagged: { tone: 'negative', icon: Flag },
-} as const;
+export const VERDICT_ICONS = { clean: Check, scrambled: Zap, flagged: Flag };
 
 export function VerdictBadge({ verdict }: { verdict: Verdict }) {
   const { t } = useTranslation();
-  return <ToneBadge {...VERDICT_APPEARANCES[verdict]} label={t(`verdict.name.${verdict}`)} />;
+  return (
+    <ToneBadge
+      tone={VERDICT_COLORS[verdict].tone}
+      icon={VERDICT_ICONS[verdict]}
+      label={t(`verdict.name.${verdict}`)}
+    />
+  );
 }

@@ -1,0 +1,78 @@
+import { countMissingGames } from '../../domain/coaching/comparison';
+import type { DateRange } from '../../domain/coaching/dateRanges';
+import type { SideFilter } from '../../domain/coaching/sideFilter';
+import { getTimeTroubleTrend, type TimeCoach } from '../../domain/coaching/timeCoach';
+import { VERDICTS } from '../../domain/coaching/verdict';
+import type { TextContext } from '../reportContext';
+import type { GameSelection, Headline, VerdictColumn } from './insightContent';
+
+/** Returns `7 Dec` for a week and `Dec` for a month. */
+export function describeBucket(
+  { formatters }: TextContext,
+  { interval }: TimeCoach,
+  { startMs }: DateRange,
+): string {
+  return formatters.formatDate(startMs, interval === 'week' ? 'shortDay' : 'shortMonth');
+}
+
+export function selectBucketGames(
+  { t, formatters }: TextContext,
+  { playerKey, category, interval }: TimeCoach,
+  { startMs, endMs }: DateRange,
+  requirement: SideFilter['requirement'],
+): GameSelection {
+  const title =
+    interval === 'week'
+      ? t('insights.weekOf', { date: formatters.formatDate(startMs, 'fullDate') })
+      : formatters.formatDate(startMs, 'monthAndYear');
+  return { title, filter: { playerKey, category, startMs, endMs, requirement } };
+}
+
+/** States the time-trouble trend, or how many more games it needs. */
+export function describeTimeTrouble({ t, formatters }: TextContext, coach: TimeCoach): Headline {
+  const { previous, recent, pastEndMs } = coach;
+  const trend = getTimeTroubleTrend(coach);
+  const detail = formatters.joinDetails([
+    trend === null ? null : t(`insights.comparison.${coach.interval}`),
+    t('chess.gameCount', { count: previous.gameCount + recent.gameCount }),
+    pastEndMs === null
+      ? null
+      : t('insights.upTo', { date: formatters.formatDate(pastEndMs, 'fullDate') }),
+    coach.playerKey === null ? t('insights.bothPlayers') : null,
+    trend === null ? t('insights.trendRule') : null,
+  ]);
+  if (trend === null) {
+    const count = countMissingGames(previous.gameCount, recent.gameCount);
+    return { title: t('insights.trendNeedsGames', { count }), detail };
+  }
+  if (trend.direction === 'steady' && trend.recentValue === 0) {
+    return { title: t('insights.timeTrouble.none'), detail };
+  }
+  const counts = { count: trend.recentValue, previousCount: trend.previousValue };
+  return { title: t(`insights.timeTrouble.${trend.direction}`, counts), detail };
+}
+
+export function describeVerdictColumns(context: TextContext, coach: TimeCoach): VerdictColumn[] {
+  const { t, formatters } = context;
+  return coach.buckets.map((bucket) => {
+    const { gameCount, verdictShares } = bucket.summary;
+    const selection = selectBucketGames(context, coach, bucket, 'verdict');
+    const parts = VERDICTS.map((verdict) => ({ verdict, share: verdictShares[verdict] })).filter(
+      ({ share }) => share > 0,
+    );
+    const shareLabels = parts.map(({ verdict, share }) =>
+      t('insights.labeledValue', {
+        field: t(`verdict.name.${verdict}`),
+        value: formatters.formatPercent(share),
+      }),
+    );
+    const gameCountLabel = t('chess.gameCount', { count: gameCount });
+    return {
+      axisLabel: describeBucket(context, coach, bucket),
+      gameCount,
+      parts: parts.reverse(),
+      summary: formatters.joinDetails([selection.title, gameCountLabel, ...shareLabels]),
+      selection,
+    };
+  });
+}
