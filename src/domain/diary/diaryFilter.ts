@@ -26,3 +26,7 @@ export function getSideResult(result: GameResult, side: Side): SideResult {
   if (result === '1/2-1/2') return 'draw';
   return getWinner(result) === side ? 'win' : 'loss';
 }
+
+export function isFilterEmpty(filter: DiaryFilter): boolean {
+  return Object.values(filter).every((value) => value === null || value === '');
+}

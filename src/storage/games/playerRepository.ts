@@ -1,6 +1,9 @@
-import type { Player } from '../../domain/diary/player';
+import { EMPTY_DIARY_FILTER } from '../../domain/diary/diaryFilter';
+import { applyRename, type Player, type PlayerRename } from '../../domain/diary/player';
 import { getPlayerKey } from '../../domain/game/playerName';
 import type { SqlExecutor } from '../../services/database';
+import { listDiaryGameIds } from './diaryRepository';
+import { getGame, saveGame } from './gameRepository';
 import { WILDCARD } from './writeDiaryEntries';
 
 interface PlayerRow {
@@ -28,4 +31,22 @@ export async function listPlayers(executor: SqlExecutor): Promise<Player[]> {
     name: getPlayerKey(row.white_name) === row.player_key ? row.white_name : row.black_name,
     gameCount: row.game_count,
   }));
+}
+
+/** Saves each of the player's games again with the new name and its stored board summary. */
+export async function renamePlayer(
+  transaction: SqlExecutor,
+  rename: PlayerRename,
+  yieldToEventLoop: () => Promise<void>,
+): Promise<void> {
+  const filter = { ...EMPTY_DIARY_FILTER, playerKey: rename.playerKey };
+  for (const gameId of await listDiaryGameIds(transaction, filter)) {
+    const record = await getGame(transaction, gameId);
+    if (record !== null) {
+      const whiteName = applyRename(record.game.whiteName, rename);
+      const blackName = applyRename(record.game.blackName, rename);
+      await saveGame(transaction, { ...record, game: { ...record.game, whiteName, blackName } });
+    }
+    await yieldToEventLoop();
+  }
 }

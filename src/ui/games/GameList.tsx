@@ -1,13 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
-import { type ComponentProps, type ReactElement, useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRouter, useScrollToTop } from 'expo-router';
+import {
+  type ComponentProps,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { StyleSheet } from 'react-native';
 
 import { type DayTotals, getDayTotals, groupByDay } from '../../domain/diary/groupByDay';
 import type { GameListItem } from '../../domain/game/gameListItem';
-import { Divider } from '../primitives/Card';
-import { useTheme } from '../theme/theme';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
+import { CardCell } from './CardCell';
 import { DayHeader } from './DayHeader';
 import { GameRow } from './GameRow';
 
@@ -25,6 +31,8 @@ interface GameListProps {
   lastDayTotals?: DayTotals | null;
   /** Scrolls with the list, and has no horizontal margin. */
   header?: ReactElement;
+  /** The list scrolls to its top whenever this value changes. */
+  scrollResetKey?: unknown;
   /** Replaces the plain `GameRow`. */
   renderRow?: (rowProps: ComponentProps<typeof GameRow>) => ReactElement;
   onEndReached?: () => void;
@@ -64,11 +72,16 @@ export function GameList({
   isPro,
   lastDayTotals = null,
   header,
+  scrollResetKey,
   renderRow = (rowProps) => <GameRow {...rowProps} />,
   onEndReached,
 }: GameListProps) {
-  const { colors } = useTheme();
   const router = useRouter();
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
   const entries = useMemo(
     () => buildListEntries(items, playerKey, lastDayTotals),
     [items, playerKey, lastDayTotals],
@@ -84,22 +97,15 @@ export function GameList({
       return <DayHeader dayStartMs={dayStartMs} totals={totals} showsPoints={playerKey !== null} />;
     }
     return (
-      <View
-        style={[
-          styles.cell,
-          entry.isFirst && styles.firstCell,
-          entry.isLast && styles.lastCell,
-          { backgroundColor: colors.surface },
-        ]}
-      >
-        <View style={styles.divider}>{!entry.isFirst && <Divider />}</View>
+      <CardCell isFirst={entry.isFirst} isLast={entry.isLast}>
         {renderRow({ item: entry.item, playerKey, isPro, onOpenGame: openGame })}
-      </View>
+      </CardCell>
     );
   }
 
   return (
     <FlashList
+      ref={listRef}
       testID="game-list"
       data={entries}
       renderItem={renderEntry}
@@ -119,8 +125,4 @@ export function GameList({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
-  cell: { marginHorizontal: SCREEN_MARGIN, overflow: 'hidden' },
-  firstCell: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastCell: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  divider: { paddingHorizontal: SPACING.lg },
 });

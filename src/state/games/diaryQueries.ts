@@ -1,0 +1,47 @@
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import type { DiaryFilter } from '../../domain/diary/diaryFilter';
+import {
+  type DiaryCursor,
+  getDiaryPage,
+  listDiaryGameIds,
+  listPlayedControls,
+} from '../../storage/games/diaryRepository';
+import { ARCHIVE_QUERY_KEY } from '../queryClient';
+import { useAppRuntime } from '../useAppRuntime';
+
+/** While a new `filter` loads, the data is that of the previous one, which `data.filter` names. */
+export function useDiaryQuery(filter: DiaryFilter) {
+  const { database } = useAppRuntime();
+  return useInfiniteQuery({
+    queryKey: [ARCHIVE_QUERY_KEY, 'diary', filter],
+    queryFn: async ({ pageParam: cursor }) => ({
+      ...(await getDiaryPage(database, filter, cursor)),
+      filter,
+    }),
+    initialPageParam: null as DiaryCursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    // A cached filter would show deleted games until all of its pages were loaded again.
+    gcTime: 0,
+    select: ({ pages }) => ({
+      filter: pages[0]?.filter ?? filter,
+      items: pages.flatMap((page) => page.items),
+      lastDayTotals: pages.at(-1)?.lastDayTotals,
+    }),
+  });
+}
+
+export function usePlayedControlsQuery() {
+  const { database } = useAppRuntime();
+  return useQuery({
+    queryKey: [ARCHIVE_QUERY_KEY, 'playedControls'],
+    queryFn: () => listPlayedControls(database),
+  });
+}
+
+/** Loads the ids of all games that match a filter, on demand. */
+export function useListGameIdsMutation() {
+  const { database } = useAppRuntime();
+  return useMutation({ mutationFn: (filter: DiaryFilter) => listDiaryGameIds(database, filter) });
+}
