@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { DiaryFilter } from '../../domain/diary/diaryFilter';
 import {
@@ -40,8 +40,8 @@ export function usePlayedControlsQuery() {
   });
 }
 
-/** Loads the ids of all games that match a filter, on demand. */
-export function useListGameIdsMutation() {
+/** Returns a function that loads the ids of all games that match `filter`. */
+export function useListGameIds(): (filter: DiaryFilter) => Promise<string[]> {
   const { database } = useAppRuntime();
-  return useMutation({ mutationFn: (filter: DiaryFilter) => listDiaryGameIds(database, filter) });
+  return (filter) => listDiaryGameIds(database, filter);
 }

@@ -1,15 +1,24 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { GameRecord } from '../../domain/game/gameRecord';
 import { countGames, getGame, saveGame } from '../../storage/games/gameRepository';
 import { ARCHIVE_QUERY_KEY, invalidateArchiveQueries } from '../queryClient';
 import { useAppRuntime } from '../useAppRuntime';
 
+function getGameQueryKey(gameId: string) {
+  return [ARCHIVE_QUERY_KEY, 'game', gameId];
+}
+
+/** Makes a just-saved `record` available to `useGameQuery` without a loading state. */
+export function cacheGameRecord(queryClient: QueryClient, record: GameRecord): void {
+  queryClient.setQueryData(getGameQueryKey(record.game.id), record);
+}
+
 /** The data is null when no game has `gameId`. */
 export function useGameQuery(gameId: string) {
   const { database } = useAppRuntime();
   return useQuery({
-    queryKey: [ARCHIVE_QUERY_KEY, 'game', gameId],
+    queryKey: getGameQueryKey(gameId),
     queryFn: () => getGame(database, gameId),
   });
 }

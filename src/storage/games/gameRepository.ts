@@ -72,6 +72,11 @@ export async function* readGameBatches(executor: SqlExecutor): AsyncGenerator<Ga
   }
 }
 
+export async function listGameIds(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.queryRows<Pick<GameRow, 'id'>>('SELECT id FROM games');
+  return rows.map((row) => row.id);
+}
+
 export async function countGames(executor: SqlExecutor): Promise<number> {
   const [row] = await executor.queryRows<{ game_count: number }>(
     'SELECT COUNT(*) AS game_count FROM games',

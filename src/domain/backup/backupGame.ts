@@ -1,0 +1,80 @@
+import * as z from 'zod';
+
+import { type BoardMove, replayMoves } from '../game/buildMoves';
+import { type BoardSummary, type GameRecord, summarizeBoard } from '../game/gameRecord';
+import { gameSchema } from '../game/gameSchema';
+import { BackupError } from './backup';
+import { validateValue } from './validateValue';
+
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+/** chess.js accepts this null move, which the rules do not allow. */
+const NULL_MOVE_SAN = '--';
+
+const positionSchema = z.string().regex(/^([1-8pnbrqkPNBRQK]{1,8}[/ ]){8}[wb] [\w -]+$/);
+const boardSummarySchema = z.object({
+  finalFen: positionSchema,
+  lastMoveUci: z.string().regex(/^([a-h][1-8]){2}[nbrq]?$/),
+  opening: z
+    .object({
+      eco: z.string(),
+      family: z.string(),
+      variation: z.string(),
+      positionKey: positionSchema,
+    })
+    .nullable(),
+});
+
+/** `board` and `checksum` are only a cache: without them, the moves are replayed. */
+const backupGameSchema = gameSchema.extend({
+  board: boardSummarySchema.nullable().catch(null),
+  checksum: z.string().catch(''),
+});
+
+/** Returns a 32-bit FNV-1a hash, which detects corruption and edits. It is not a signature. */
+function computeChecksum(sanMoves: readonly string[], board: BoardSummary | null): string {
+  const opening = board?.opening;
+  const text = JSON.stringify([
+    sanMoves,
+    [board?.finalFen, board?.lastMoveUci],
+    [opening?.eco, opening?.family, opening?.variation, opening?.positionKey],
+  ]);
+  let hash = FNV_OFFSET_BASIS;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+  }
+  return (hash >>> 0).toString(16);
+}
+
+function replayLegalMoves(sanMoves: readonly string[], path: string): BoardMove[] {
+  let moves: BoardMove[];
+  try {
+    moves = replayMoves(sanMoves);
+  } catch (cause) {
+    throw new BackupError('invalid', { path, cause });
+  }
+  if (moves.some((move) => move.san === NULL_MOVE_SAN)) {
+    throw new BackupError('invalid', { path });
+  }
+  return moves;
+}
+
+export function serializeBackupGame({ game, board }: GameRecord): string {
+  return JSON.stringify({ ...game, board, checksum: computeChecksum(game.sanMoves, board) });
+}
+
+/**
+ * Validates the game at `path`. A replay costs about 1 ms per ply on a phone, so it is skipped when
+ * the checksum shows that the moves and their summary are as the app exported them.
+ */
+export function parseBackupGame(value: unknown, path: string): GameRecord {
+  const { board, checksum, ...game } = validateValue(backupGameSchema, value, path);
+  if (checksum === computeChecksum(game.sanMoves, board)) {
+    return { game, board };
+  }
+  const moves = replayLegalMoves(game.sanMoves, `${path}.sanMoves`);
+  return {
+    game: { ...game, sanMoves: moves.map((move) => move.san) },
+    board: summarizeBoard(moves),
+  };
+}
