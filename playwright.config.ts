@@ -29,7 +29,11 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Phones position glyphs without hinting, which changes where lines wrap.
+      args: ['--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },

@@ -30,7 +30,7 @@ export const DARK_SQUARES_PATH = SQUARES.filter((square) => !isLightSquare(squar
   .join('');
 
 /** Returns the markup of a piece, one unit wide. */
-function buildPieceMarkup({ type, color }: Piece): string {
+export function buildPieceMarkup({ type, color }: Piece): string {
   const { bodyPaths, detailPath } = PIECE_ARTWORK[type];
   const body = bodyPaths.map((path) => `<path d="${path}"/>`).join('');
   const detail =

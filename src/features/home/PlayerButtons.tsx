@@ -85,9 +85,7 @@ export function PlayerButtons() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   player: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '34%',
+    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,6 +9,7 @@ import { getControlLabel } from '../../i18n/gameLabels';
 import { AppText } from '../../ui/primitives/AppText';
 import { Icon } from '../../ui/primitives/Icon';
 import { Touchable } from '../../ui/primitives/Touchable';
+import { WrappingGrid } from '../../ui/primitives/WrappingGrid';
 import { useTheme } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { CATEGORY_ICONS } from './categoryIcons';
@@ -17,7 +18,7 @@ export function PresetGrid({ onSelect }: { onSelect: (control: TimeControl) => v
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={styles.grid}>
+    <WrappingGrid columnCount={2}>
       {STANDARD_PRESETS.map((preset) => (
         <Touchable
           key={preset.id}
@@ -36,16 +37,13 @@ export function PresetGrid({ onSelect }: { onSelect: (control: TimeControl) => v
           </View>
         </Touchable>
       ))}
-    </View>
+    </WrappingGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACING.md,

@@ -31,7 +31,7 @@ export function QuickStartCard({ lastControl, onSelect }: QuickStartCardProps) {
   return (
     <View style={styles.card}>
       <View aria-hidden style={styles.watermark}>
-        <PieceImage type="n" color="w" size={168} />
+        <PieceImage type="n" color="w" size={200} />
       </View>
       <View>
         <AppText variant="labelMedium" style={styles.caption}>
@@ -75,10 +75,10 @@ const styles = StyleSheet.create({
   },
   watermark: {
     position: 'absolute',
-    top: -6,
+    top: -12,
     left: SPACING.xs,
     right: SPACING.xs,
-    height: 130,
+    height: 128,
     alignItems: 'flex-end',
     overflow: 'hidden',
     opacity: 0.13,

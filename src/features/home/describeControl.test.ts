@@ -7,10 +7,10 @@ const { t, formatters } = buildLocalization();
 
 it('describes the tournament presets', () => {
   expect(TOURNAMENT_PRESETS.map((preset) => describeControl(t, formatters, preset))).toEqual([
-    '3 min · 2 s increment',
-    '15 min · 10 s increment',
-    '40 moves in 90 min, then 30 min · 30 s increment',
-    '40 moves in 120 min, 20 in 60 min, then 15 min · 30 s increment from move 61',
+    '3 min · +2 s',
+    '15 min · +10 s',
+    '40 moves in 90 min, then 30 min · +30 s',
+    '40 moves in 120 min, 20 in 60 min, then 15 min · +30 s from move 61',
     '30 min · 5 s delay',
     '60 min · 5 s delay',
     '40 moves in 120 min, then 30 min · 10 s delay',

@@ -62,7 +62,7 @@ function formatSideTime(sideControl: SideControl): string {
   return hasOnlyBaseTime ? formatDuration(sideControl.baseMs) : formatSideNotation(sideControl);
 }
 
-/** Describes `control` in words, such as `40 moves in 90 min, then 30 min · 30 s increment`. */
+/** Describes `control` in words, such as `40 moves in 90 min, then 30 min · +30 s`. */
 export function describeControl(
   t: TFunction,
   formatters: Formatters,

@@ -1,22 +1,8 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../theme/tokens';
+import { WrappingGrid } from './WrappingGrid';
 
 /** Lays out buttons side by side. A button whose label does not fit wraps to the next line. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  const minWidth = `${90 / Children.toArray(children).length}%` as const;
-  return (
-    <View style={styles.row}>
-      {Children.map(
-        children,
-        (child) => child && <View style={[styles.cell, { minWidth }]}>{child}</View>,
-      )}
-    </View>
-  );
+  return <WrappingGrid columnCount={Children.toArray(children).length}>{children}</WrappingGrid>;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, maxWidth: '100%' },
-});
