@@ -33,10 +33,17 @@ function fillSideReadings(
   });
 }
 
+/** Where a DGT board misses a single reading, the elapsed time covers two plies and is no substitute. */
+function lacksMostReadings(moveTimes: readonly MoveTime[]): boolean {
+  return moveTimes.filter(({ clockMs }) => clockMs === null).length > moveTimes.length / 2;
+}
+
 /**
- * Computes each missing reading from the previous one and the elapsed time. It stays null where
- * either is unknown, or where the elapsed time exceeds what `control` allows.
+ * Computes the readings of a game that records elapsed times instead. A reading stays null where
+ * the previous one is unknown, or where the elapsed time exceeds what `control` allows.
  */
 export function fillReadings(times: GameTimes, control: TimeControl): GameTimes {
-  return mapSides((side) => fillSideReadings(times[side], control, side));
+  return mapSides((side) =>
+    lacksMostReadings(times[side]) ? fillSideReadings(times[side], control, side) : times[side],
+  );
 }

@@ -1,0 +1,77 @@
+import { buildImportedGame, type ImportCandidate } from '../../domain/pgn/buildImportedGame';
+import { createDuplicateIndex } from '../../domain/pgn/duplicateIndex';
+import { findTruncation, type SkippedGame, type TruncatedGame } from '../../domain/pgn/importIssue';
+import { replayLegalPrefix } from '../../domain/pgn/replayLegalPrefix';
+import type { TimeControl } from '../../domain/time-control/timeControl';
+import type { SqlExecutor } from '../../services/database';
+import { saveGame } from '../../storage/games/gameRepository';
+import { createAbortableYieldPoint, type ImportContext } from './importContext';
+import type { ImportPreview } from './previewImport';
+
+export interface ImportReport {
+  /** Includes `truncatedGames`. */
+  importedCount: number;
+  unknownControlCount: number;
+  truncatedGames: TruncatedGame[];
+  skippedGames: SkippedGame[];
+}
+
+interface ImportOptions {
+  fallbackControl?: TimeControl | null;
+  onProgress?: (processedCount: number) => void;
+}
+
+export function createEmptyReport({ skippedGames }: ImportPreview): ImportReport {
+  return {
+    importedCount: 0,
+    unknownControlCount: 0,
+    truncatedGames: [],
+    skippedGames: [...skippedGames],
+  };
+}
+
+/** Saves the new games of `preview` in one transaction, so a failure or an abort saves none. */
+export async function importGames(
+  context: ImportContext,
+  preview: ImportPreview,
+  { fallbackControl = null, onProgress }: ImportOptions = {},
+): Promise<ImportReport> {
+  const yieldPoint = createAbortableYieldPoint(context);
+  const report = createEmptyReport(preview);
+  // Two games of the file that are spelled differently turn out to be equal only after the replay.
+  const importedIndex = createDuplicateIndex();
+
+  async function importCandidate(transaction: SqlExecutor, candidate: ImportCandidate) {
+    const { gameNumber, header, pgnGame } = candidate;
+    const legalPrefix = candidate.legalPrefix ?? replayLegalPrefix(pgnGame.sanMoves);
+    const { sanMoves, board } = legalPrefix;
+    if (board === null || importedIndex.hasGame(header, sanMoves)) {
+      report.skippedGames.push({
+        gameNumber,
+        header,
+        reason: board === null ? 'illegalFirstMove' : 'duplicate',
+      });
+      return;
+    }
+    const game = buildImportedGame(candidate, {
+      id: context.createId(),
+      legalPrefix,
+      fallbackControl,
+    });
+    await saveGame(transaction, { game, board });
+    importedIndex.addGame(header, sanMoves);
+    report.importedCount += 1;
+    if (game.controlSnapshot === null) report.unknownControlCount += 1;
+    const truncation = findTruncation(pgnGame, sanMoves.length);
+    if (truncation) report.truncatedGames.push({ gameNumber, header, ...truncation });
+  }
+
+  await context.database.runTransaction(async (transaction) => {
+    for (const [candidateIndex, candidate] of preview.candidates.entries()) {
+      await importCandidate(transaction, candidate);
+      onProgress?.(candidateIndex + 1);
+      await yieldPoint();
+    }
+  });
+  return report;
+}
