@@ -19,7 +19,7 @@ export interface BillingService {
   syncPurchases: () => Promise<boolean>;
   /** Finishes each paid transaction reported so far. Call it after persisting the entitlement. */
   acknowledgePurchases: () => Promise<void>;
-  /** Reports a change outside `requestPurchase`, such as a renewal or an approved payment. */
+  /** Reports each change of the purchases, such as a renewal or an approved payment. */
   subscribe: (listener: () => void) => Unsubscribe;
   openSubscriptionPage: (productId: ProductId) => Promise<void>;
 }

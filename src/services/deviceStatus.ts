@@ -12,7 +12,7 @@ export interface NetworkService {
 }
 
 export interface CallService {
-  /** Reports each phone call with the monotonic timestamp at which it began. */
+  /** Reports the monotonic timestamp at which a phone call rings, and again when it connects. */
   subscribe: (listener: (startedAtMs: number) => void) => Unsubscribe;
 }
 

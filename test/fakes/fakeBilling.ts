@@ -74,6 +74,7 @@ export function createFakeBilling(
 
   return {
     ...billing,
+    getMode: () => mode,
     setMode: (value: StoreMode) => {
       mode = value;
     },

@@ -36,13 +36,12 @@ export async function createEntitlementStore(services: Services): Promise<Entitl
   }));
   let completedPurchaseCount = 0;
 
-  /** Never rejects: the query of the next launch repeats a failed write or acknowledgement. */
+  /** Never rejects: the query of the next launch repeats a failed write. */
   async function saveEntitlement(entitlement: Entitlement): Promise<void> {
     store.setState({ entitlement });
     await keyValueStore
       .setItem(ENTITLEMENT_STORAGE_KEY, JSON.stringify(entitlement))
       .catch(logError);
-    await billing.acknowledgePurchases().catch(logError);
   }
 
   async function queryEntitlement(): Promise<BillingOutcome> {
@@ -62,6 +61,7 @@ export async function createEntitlementStore(services: Services): Promise<Entitl
     if (!isStale && (entitlement.pro || cachedEntitlement.pro)) {
       await saveEntitlement(entitlement);
     }
+    billing.acknowledgePurchases().catch(logError);
     if (store.getState().entitlement.pro) {
       return 'unlocked';
     }
@@ -85,6 +85,7 @@ export async function createEntitlementStore(services: Services): Promise<Entitl
     }
     completedPurchaseCount += 1;
     await saveEntitlement(entitlement);
+    billing.acknowledgePurchases().catch(logError);
     return 'unlocked';
   }
 
