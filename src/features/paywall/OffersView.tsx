@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../ui/primitives/AppText';
+import { Button } from '../../ui/primitives/Button';
+import { Screen } from '../../ui/screen/Screen';
+import { StackHeader } from '../../ui/screen/StackHeader';
+import { SPACING } from '../../ui/theme/tokens';
+import { BenefitList } from './BenefitList';
+import { FacePreviewStack } from './FacePreviewStack';
+import { OfferList } from './OfferList';
+import { PaywallFooter } from './PaywallFooter';
+import { usePaywall } from './usePaywall';
+
+/** In a shorter window, the face previews would push every price out of view. */
+const MIN_HEIGHT_FOR_PREVIEWS = 700;
+
+/** Below this window height divided by the font scale, the footer scrolls with the content. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 600;
+
+export function OffersView({ faceId }: { faceId?: string }) {
+  const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const paywall = usePaywall();
+  const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+  return (
+    <Screen
+      header={
+        <StackHeader leaveAction="close">
+          <Button
+            variant="mutedLink"
+            label={t('paywall.restore')}
+            isBusy={paywall.activeRequestType === 'restore'}
+            isDisabled={paywall.offersStatus === 'offline' || paywall.activeRequestType !== null}
+            onPress={paywall.restorePurchases}
+          />
+        </StackHeader>
+      }
+      footer={isFooterFixed && <PaywallFooter paywall={paywall} />}
+    >
+      <View style={styles.content}>
+        {height >= MIN_HEIGHT_FOR_PREVIEWS && <FacePreviewStack faceId={faceId} />}
+        <AppText role="heading" variant="headline" align="center">
+          {t('paywall.title')}
+        </AppText>
+        <BenefitList />
+        <OfferList paywall={paywall} />
+      </View>
+      {!isFooterFixed && <PaywallFooter paywall={paywall} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+});

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import type { ProductId } from '../../domain/entitlement/purchase';
+import { useBillingMutation, useOffersQuery } from '../../state/entitlement/billingQueries';
+import { useIsOnline } from '../../state/useIsOnline';
+
+export function usePaywall() {
+  const isOnline = useIsOnline();
+  const offersQuery = useOffersQuery();
+  const billingMutation = useBillingMutation();
+  const [selectedProductId, selectProduct] = useState<ProductId>('pro_lifetime');
+  const offers = offersQuery.data ?? [];
+
+  return {
+    offersStatus: isOnline ? offersQuery.status : ('offline' as const),
+    offers,
+    selectedOffer: offers.find(({ productId }) => productId === selectedProductId) ?? offers[0],
+    activeRequestType: billingMutation.isPending ? billingMutation.variables.type : null,
+    outcome: billingMutation.isError ? ('unavailable' as const) : billingMutation.data,
+    selectProduct,
+    reloadOffers: () => void offersQuery.refetch(),
+    purchaseProduct: (productId: ProductId) =>
+      billingMutation.mutate({ type: 'purchase', productId }),
+    restorePurchases: () => billingMutation.mutate({ type: 'restore' }),
+  };
+}
+
+export type Paywall = ReturnType<typeof usePaywall>;
