@@ -6,7 +6,7 @@ import { PieceImage } from '../board/PieceImage';
 import { AppText } from '../primitives/AppText';
 import { Touchable } from '../primitives/Touchable';
 import { useTheme } from '../theme/theme';
-import { BRAND_COLORS, RADIUS, SPACING } from '../theme/tokens';
+import { BRAND_COLORS, RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
 /** The banner is fixed above the tab bar, where text at 200% would cover a small screen. */
 const MAX_FONT_SCALE = 1.3;
@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+    marginHorizontal: SCREEN_MARGIN,
+    marginVertical: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
