@@ -55,7 +55,7 @@ function getDigitOutlines(font) {
     },
   ]);
   return {
-    baseline: roundCoordinate(top * scale),
+    baseline: roundCoordinate(Math.min(top * scale, DIGIT_HEIGHT)),
     overhang: roundCoordinate(Math.max(0, ...overhangs) * scale),
     glyphs: Object.fromEntries(glyphEntries),
   };

@@ -30,11 +30,10 @@ export interface GaugeProps {
   fraction: number;
 }
 
-export interface DigitPaintProps {
+export interface DigitsProps {
+  text: string;
   palette: HalfPalette;
   isHighlighted: boolean;
-  /** Unpainted SVG paths, `DIGIT_HEIGHT` units high. */
-  children: ReactNode;
 }
 
 export interface HeaderProps {
@@ -52,7 +51,7 @@ export interface ClockFace {
   statusBarStyle: 'light' | 'dark';
   boardColors: BoardColors;
   control: { backgroundColor: string; iconColor: string; isSquare?: boolean };
-  digits: DigitOutlines;
+  digitOutlines: DigitOutlines;
   labelStyle: LabelStyle;
   palettes: HalfPalettes;
   getRegions: (geometry: HalfGeometry) => HalfRegions;
@@ -60,8 +59,8 @@ export interface ClockFace {
   Artwork: ComponentType<HalfAppearance>;
   /** Draws time-dependent SVG elements inside `regions.gauge`. */
   Gauge?: ComponentType<GaugeProps>;
-  /** Replaces the solid fill of the digits. */
-  DigitPaint?: ComponentType<DigitPaintProps>;
+  /** Replaces the solid digits with layers of `GlyphPaths`. */
+  Digits?: ComponentType<DigitsProps>;
   /** Replaces the line with the name and the move number when the board is closed. */
   Header?: ComponentType<HeaderProps>;
   /** Replaces the dot that marks the player's color. */

@@ -17,7 +17,7 @@ export const DIGITAL_FACE: ClockFace = {
   statusBarStyle: 'light',
   boardColors: DEFAULT_BOARD_COLORS,
   control: { backgroundColor: '#1D201E', iconColor: '#C9CCC5' },
-  digits: fontData.digits,
+  digitOutlines: fontData.digits,
   labelStyle: {},
   palettes: {
     ready: createSolidPalette('#ECE7D5', '#1B1D1A'),

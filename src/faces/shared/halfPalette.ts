@@ -14,14 +14,15 @@ export interface HalfPalette {
   /** The color behind the digits. Of a gradient, it is the stop with the least contrast. */
   digitSurface: string;
   digits: string;
+  /** Each face's artwork decides what the accents color. */
   accent: string;
+  secondaryAccent?: string;
   /** The color of diagonal stripes over `digitSurface`. */
   stripes?: string;
 }
 
 export interface HalfPalettes {
-  /** Defaults to `active`. */
-  ready?: HalfPalette;
+  ready: HalfPalette;
   active: HalfPalette;
   inactive: HalfPalette;
   paused: HalfPalette;
@@ -53,17 +54,15 @@ export function getHalfPalette(
   state: HalfState,
   isColorBlind: boolean,
 ): HalfPalette {
-  const activePalette = isColorBlind ? palettes.colorBlindActive : palettes.active;
   switch (state) {
     case 'ready':
-      return palettes.ready ?? activePalette;
-    case 'active':
-      return activePalette;
     case 'inactive':
-      return palettes.inactive;
-    case 'waiting':
     case 'paused':
+      return palettes[state];
+    case 'waiting':
       return palettes.paused;
+    case 'active':
+      return isColorBlind ? palettes.colorBlindActive : palettes.active;
     case 'lowTime':
     case 'flagged':
       return isColorBlind ? palettes.colorBlindLowTime : palettes[state];

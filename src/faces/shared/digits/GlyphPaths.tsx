@@ -1,16 +1,22 @@
-import { Path } from 'react-native-svg';
+import { G, type GProps, Path } from 'react-native-svg';
 
+import { useHalf } from '../halfContext';
 import type { Box } from '../layout/box';
-import { DIGIT_HEIGHT, type GlyphRun } from './layoutDigits';
+import { DIGIT_HEIGHT, layoutDigits } from './layoutDigits';
 
-/** Returns the SVG transform from outline units to a box that `fitGlyphRun` returned. */
-export function getGlyphRunTransform({ x, y, height }: Box): string {
+/** Returns the SVG transform from outline units to a box that `fitDigits` returned. */
+export function getDigitsTransform({ x, y, height }: Box): string {
   return `translate(${x} ${y}) scale(${height / DIGIT_HEIGHT})`;
 }
 
-/** The paths inherit their fill and stroke from the enclosing group. */
-export function GlyphPaths({ run }: { run: GlyphRun }) {
-  return run.glyphs.map(({ path, x, y, scale }, index) => (
-    <Path key={index} d={path} transform={`translate(${x} ${y}) scale(${scale})`} />
-  ));
+/** Draws `text` in the face's digit outlines, `DIGIT_HEIGHT` units high. */
+export function GlyphPaths({ text, ...groupProps }: GProps & { text: string }) {
+  const { glyphs } = layoutDigits(useHalf().face.digitOutlines, text);
+  return (
+    <G {...groupProps}>
+      {glyphs.map(({ path, x, y, scale }, index) => (
+        <Path key={index} d={path} transform={`translate(${x} ${y}) scale(${scale})`} />
+      ))}
+    </G>
+  );
 }

@@ -19,7 +19,7 @@ interface PositionedGlyph {
   scale: number;
 }
 
-export interface GlyphRun {
+interface GlyphRun {
   width: number;
   glyphs: PositionedGlyph[];
 }
@@ -43,8 +43,9 @@ export function layoutDigits(outlines: DigitOutlines, text: string): GlyphRun {
   return { width: x + outlines.overhang, glyphs };
 }
 
-/** Returns the largest box with the proportions of `run` that is centered in `box`. */
-export function fitGlyphRun(run: GlyphRun, box: Box): Box {
-  const scale = Math.min(box.width / run.width, box.height / DIGIT_HEIGHT);
-  return getCenteredBox(box, run.width * scale, DIGIT_HEIGHT * scale);
+/** Returns the bounds of `text` at the largest size that fits, centered in `box`. */
+export function fitDigits(outlines: DigitOutlines, text: string, box: Box): Box {
+  const { width } = layoutDigits(outlines, text);
+  const scale = Math.min(box.width / width, box.height / DIGIT_HEIGHT);
+  return getCenteredBox(box, width * scale, DIGIT_HEIGHT * scale);
 }

@@ -29,7 +29,6 @@ function getFaceFontStyle(labelStyle: LabelStyle, text: string, scale: number): 
     fontSize: fontSize * scale,
     lineHeight: Math.max(fontSize * font.lineHeightRatio, minLineHeight) * scale,
     letterSpacing: letterSpacing * scale,
-    textTransform: isUppercase ? 'uppercase' : 'none',
   };
 }
 
@@ -57,6 +56,7 @@ export function FaceText({
       style={[
         styles.text,
         isCentered && styles.centered,
+        face.labelStyle.isUppercase && styles.uppercase,
         faceFontStyle ?? uiFontStyle,
         { color: color ?? palette.label },
       ]}
@@ -68,5 +68,6 @@ export function FaceText({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, includeFontPadding: false },
+  uppercase: { textTransform: 'uppercase' },
   centered: { textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { G, Svg } from 'react-native-svg';
+import { Svg } from 'react-native-svg';
 
 import { GlyphPaths } from '../digits/GlyphPaths';
 import { DIGIT_HEIGHT, layoutDigits } from '../digits/layoutDigits';
@@ -7,24 +7,23 @@ import { useHalf } from '../halfContext';
 import { FaceText } from './FaceText';
 import { LabelLine } from './LabelLayout';
 
-const TIME_HEIGHT = 16;
+const MAX_TIME_HEIGHT = 15;
+const MAX_TIME_WIDTH = 84;
 
 export function OpponentTime({ name, timeText }: { name: string; timeText: string }) {
   const { face, geometry, palette } = useHalf();
-  const run = layoutDigits(face.digits, timeText);
-  const height = TIME_HEIGHT * geometry.scale;
+  const { width } = layoutDigits(face.digitOutlines, timeText);
+  const scale = Math.min(MAX_TIME_HEIGHT / DIGIT_HEIGHT, MAX_TIME_WIDTH / width) * geometry.scale;
   return (
     <LabelLine>
-      <FaceText>{name}</FaceText>
+      <FaceText variant="small">{name}</FaceText>
       <View testID={`opponent-time-${timeText}`}>
         <Svg
-          width={(run.width * height) / DIGIT_HEIGHT}
-          height={height}
-          viewBox={`0 0 ${run.width} ${DIGIT_HEIGHT}`}
+          width={width * scale}
+          height={DIGIT_HEIGHT * scale}
+          viewBox={`0 0 ${width} ${DIGIT_HEIGHT}`}
         >
-          <G fill={palette.label}>
-            <GlyphPaths run={run} />
-          </G>
+          <GlyphPaths text={timeText} fill={palette.label} />
         </Svg>
       </View>
     </LabelLine>

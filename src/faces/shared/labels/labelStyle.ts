@@ -10,7 +10,7 @@ export interface FaceFont {
 export interface LabelStyle {
   /** Defaults to the UI font. */
   font?: FaceFont;
-  /** In design units. It applies to `font` only, as do `letterSpacing` and `isUppercase`. */
+  /** In design units. Like `letterSpacing`, it does not apply to the UI font. */
   fontSize?: number;
   letterSpacing?: number;
   isUppercase?: boolean;

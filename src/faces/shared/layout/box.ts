@@ -57,3 +57,13 @@ export function sliceTop(box: Box, height: number): Box {
 export function sliceBottom(box: Box, height: number): Box {
   return { ...box, y: box.y + box.height - height, height };
 }
+
+/** Returns the point of the ellipse inscribed in `box` at `degrees` clockwise from the top. */
+export function getEllipsePoint(box: Box, degrees: number): Point {
+  const center = getCenter(box);
+  const radians = (degrees * Math.PI) / 180;
+  return {
+    x: center.x + (Math.sin(radians) * box.width) / 2,
+    y: center.y - (Math.cos(radians) * box.height) / 2,
+  };
+}

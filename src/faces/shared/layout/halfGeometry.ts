@@ -8,6 +8,7 @@ export type HalfShape = 'full' | 'row' | 'column';
 
 /** Boxes are in design units. One unit is `scale` points. */
 export interface HalfGeometry {
+  layout: HalfLayout;
   shape: HalfShape;
   scale: number;
   /** The whole half, including the area under the safe-area insets. */
@@ -49,7 +50,7 @@ function getShape({ width, height, layout }: HalfDimensions): HalfShape {
 }
 
 export function getHalfGeometry(dimensions: HalfDimensions): HalfGeometry {
-  const { width, height, insets = {} } = dimensions;
+  const { width, height, layout, insets = {} } = dimensions;
   const shape = getShape(dimensions);
   const reference = REFERENCE_SIZES[shape];
   const fittedScale = Math.min(width / reference.width, height / reference.height);
@@ -63,6 +64,7 @@ export function getHalfGeometry(dimensions: HalfDimensions): HalfGeometry {
   };
   const bounds = { x: 0, y: 0, width: width / scale, height: height / scale };
   return {
+    layout,
     shape,
     scale,
     bounds,

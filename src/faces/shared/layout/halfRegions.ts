@@ -6,6 +6,7 @@ export interface HalfRegions {
   header: Box;
   digits: Box;
   footer?: Box;
+  /** Holds the face's `Gauge`, or an ornament that its `Artwork` draws. */
   gauge?: Box;
 }
 

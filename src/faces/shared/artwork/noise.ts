@@ -1,0 +1,5 @@
+/** Returns a repeatable pseudo-random number in 0..1. Each `channel` is an independent sequence. */
+export function getNoise(index: number, channel: number): number {
+  const value = Math.sin((index + 1) * 12.9898 + channel * 78.233) * 43758.5453;
+  return value - Math.floor(value);
+}
