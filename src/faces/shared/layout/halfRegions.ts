@@ -60,8 +60,11 @@ export function getPaddedBox(box: Box, shape: HalfShape): Box {
 }
 
 /** Returns the regions of a face that fills `panel`. They stay inside the safe area. */
-export function getPanelRegions({ panel, frame, shape }: HalfGeometry): HalfRegions {
+export function getPanelRegions(
+  { panel, frame, shape }: HalfGeometry,
+  gaugeHeight = 0,
+): HalfRegions {
   const content = getPaddedBox(panel, shape);
   const height = Math.min(content.height, frame.y + frame.height - content.y);
-  return splitContent({ ...content, height }, shape);
+  return splitContent({ ...content, height }, shape, gaugeHeight);
 }
