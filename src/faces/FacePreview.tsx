@@ -77,8 +77,12 @@ const SampleControls = memo(function SampleControls({ face, width }: FacePreview
   );
 });
 
+export function getPreviewRadius(width: number): number {
+  return (PHONE.radius * width) / PHONE.width;
+}
+
 function getFrameStyle({ face, width }: FacePreviewProps) {
-  const borderRadius = (PHONE.radius * width) / PHONE.width;
+  const borderRadius = getPreviewRadius(width);
   return [styles.frame, { width, borderRadius, backgroundColor: face.backgroundColor }];
 }
 

@@ -1,0 +1,1 @@
+export { FacePickerScreen as default } from '../features/settings/faces/FacePickerScreen';
