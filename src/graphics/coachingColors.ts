@@ -12,3 +12,10 @@ export const HEAT_STYLES = [
   { opacity: 0.45, textColor: 'text' },
   { opacity: 1, textColor: 'onPositive' },
 ] as const;
+
+/** The palette colors of each part of a result bar. */
+export const OUTCOME_COLORS = {
+  won: { fill: 'positive', text: 'onPositive' },
+  drawn: { fill: 'surfaceMuted', text: 'text' },
+  lost: { fill: 'negativeContainer', text: 'negative' },
+} as const;

@@ -54,9 +54,17 @@ export function describePaceTarget(t: TFunction, { byMove, remainingMs }: PaceTa
 }
 
 /** Returns `Met in 8 of the last 10 games`. */
-export function describeBudgetHistory(t: TFunction, { budget, games }: BudgetHistory): string {
+export function describeBudgetHistory(
+  { t, formatters }: TextContext,
+  { budget, games }: BudgetHistory,
+  playerKey: string | null,
+): string {
+  if (games.length === 0) {
+    return t('budgets.notReached', { moveNumber: budget.byMove });
+  }
   const metCount = games.filter((game) => game.isMet).length;
-  return games.length === 0
-    ? t('budgets.notReached', { moveNumber: budget.byMove })
-    : t('budgets.history', { metCount, count: games.length });
+  return formatters.joinDetails([
+    t('budgets.history', { metCount, count: games.length }),
+    playerKey === null ? t('insights.bothPlayers') : null,
+  ]);
 }

@@ -4,6 +4,7 @@ import type { SideControl } from '../time-control/timeControl';
 
 export const MAX_BUDGET_MOVE = 150;
 export const MAX_BUDGET_PCT = 100;
+export const BUDGET_HISTORY_LENGTH = 10;
 
 /** The rules of a valid budget, for the editor and for backup validation. */
 export const budgetSchema = z.object({

@@ -12,8 +12,24 @@ interface ParsedBudgetInput {
   errors: Partial<Record<keyof BudgetLimit, BudgetInputError>>;
 }
 
-export function createBudgetInput({ byMove, maxPctOfBase }: BudgetLimit): BudgetInput {
-  return { byMove: String(byMove), maxPctOfBase: String(maxPctOfBase) };
+const DEFAULT_LIMITS: readonly BudgetLimit[] = [
+  { byMove: 20, maxPctOfBase: 45 },
+  { byMove: 10, maxPctOfBase: 20 },
+  { byMove: 30, maxPctOfBase: 70 },
+  { byMove: 40, maxPctOfBase: 85 },
+];
+
+function isMoveUsed(byMove: number, budgets: readonly Budget[]): boolean {
+  return budgets.some((budget) => budget.byMove === byMove);
+}
+
+/** Returns the text of `budget`. A new budget starts from a default whose move is unused. */
+export function createBudgetInput(
+  budget: Budget | null,
+  otherBudgets: readonly Budget[],
+): BudgetInput {
+  const limit = budget ?? DEFAULT_LIMITS.find(({ byMove }) => !isMoveUsed(byMove, otherBudgets));
+  return { byMove: String(limit?.byMove ?? ''), maxPctOfBase: String(limit?.maxPctOfBase ?? '') };
 }
 
 /** Validates `input`. Its move must differ from the moves of `otherBudgets`. */
@@ -24,7 +40,7 @@ export function parseBudgetInput(
   const { shape } = budgetSchema;
   const maxPctOfBase = shape.maxPctOfBase.safeParse(parseWholeNumber(input.maxPctOfBase)).data;
   const byMove = shape.byMove.safeParse(parseWholeNumber(input.byMove)).data;
-  const isDuplicate = otherBudgets.some((budget) => budget.byMove === byMove);
+  const isDuplicate = byMove !== undefined && isMoveUsed(byMove, otherBudgets);
   if (maxPctOfBase !== undefined && byMove !== undefined && !isDuplicate) {
     return { limit: { byMove, maxPctOfBase }, errors: {} };
   }

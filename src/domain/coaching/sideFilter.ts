@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { SIDES } from '../game/side';
 import { CATEGORIES } from '../time-control/category';
 
-export const sideFilterSchema = z
+const sideFilterSchema = z
   .object({
     /** Null matches everyone, unnamed players included. */
     playerKey: z.string().nullable(),
@@ -26,3 +26,16 @@ export const sideFilterSchema = z
 
 /** Selects sides of games. A figure and the list of games behind it use the same filter. */
 export type SideFilter = z.infer<typeof sideFilterSchema>;
+
+export function serializeSideFilter(filter: SideFilter): string {
+  return JSON.stringify(filter);
+}
+
+/** Returns null when `text` is not a serialized filter, as in a mistyped link. */
+export function parseSideFilter(text: string): SideFilter | null {
+  try {
+    return sideFilterSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}

@@ -1,4 +1,4 @@
-import { type BudgetLimit, MAX_BUDGET_PCT } from './budget';
+import { type Budget, type BudgetLimit, MAX_BUDGET_PCT } from './budget';
 import { MIN_COMPARED_GAME_COUNT } from './comparison';
 import { getSegmentMoves, type SegmentAverage } from './moveSegments';
 import type { TimeCoach } from './timeCoach';
@@ -10,6 +10,8 @@ const TARGET_RATIO = 0.9;
 export interface BudgetSuggestion {
   segmentIndex: number;
   limit: BudgetLimit;
+  /** True when `limit` is the budget that the user already has for that move. */
+  isSaved: boolean;
 }
 
 function getTargetPct(spentPct: number, hasTimeTrouble: boolean): number {
@@ -23,7 +25,10 @@ function getTargetPct(spentPct: number, hasTimeTrouble: boolean): number {
  * Suggests a budget that ends with the segment of the longest think time. Without time trouble, it
  * keeps the current pace. Returns null unless two segments have enough games to be compared.
  */
-export function suggestBudget({ segments, overall }: TimeCoach): BudgetSuggestion | null {
+export function suggestBudget(
+  { segments, overall }: TimeCoach,
+  budgets: readonly Budget[],
+): BudgetSuggestion | null {
   const hasTimeTrouble = (overall.timeTroubleShare?.value ?? 0) > 0;
   const [costliest, runnerUp] = segments
     .filter(({ gameCount }) => gameCount >= MIN_COMPARED_GAME_COUNT)
@@ -35,12 +40,13 @@ export function suggestBudget({ segments, overall }: TimeCoach): BudgetSuggestio
   if (costliest === undefined || runnerUp === undefined) {
     return null;
   }
+  const { segmentIndex, spentPct } = costliest;
+  const byMove = getSegmentMoves(segmentIndex).lastMove;
+  const savedBudget = budgets.find((budget) => budget.byMove === byMove);
   return {
-    segmentIndex: costliest.segmentIndex,
-    limit: {
-      byMove: getSegmentMoves(costliest.segmentIndex).lastMove,
-      maxPctOfBase: getTargetPct(costliest.spentPct, hasTimeTrouble),
-    },
+    segmentIndex,
+    limit: savedBudget ?? { byMove, maxPctOfBase: getTargetPct(spentPct, hasTimeTrouble) },
+    isSaved: savedBudget !== undefined,
   };
 }
 

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../ui/screen/Screen';
+import { useIsPro } from '../../state/entitlement/useEntitlement';
+import { LockedInsights } from '../../ui/coaching/LockedInsights';
 import { TabHeader } from '../../ui/screen/TabHeader';
+import { ProInsights } from './ProInsights';
 
 export function InsightsScreen() {
   const { t } = useTranslation();
-  return (
-    <Screen hasTabBar header={<TabHeader title={t('app.tabs.insights')} />}>
-      {null}
-    </Screen>
-  );
+  const isPro = useIsPro();
+  if (!isPro) {
+    return <LockedInsights hasTabBar header={<TabHeader title={t('app.tabs.insights')} />} />;
+  }
+  return <ProInsights />;
 }

@@ -11,7 +11,7 @@ export function describeMonth({ t, formatters }: TextContext, month: CalendarMon
   const title = formatters.formatDate(month.startMs, 'monthAndYear');
   const playedDays = month.days.filter(({ gameCount }) => gameCount > 0);
   if (playedDays.length === 0) {
-    return { title, detail: t('insights.empty.calendar') };
+    return { title, detail: t('insights.emptyMonth') };
   }
   const gameCount = playedDays.reduce((total, day) => total + day.gameCount, 0);
   const durationMs = playedDays.reduce((totalMs, day) => totalMs + day.durationMs, 0);

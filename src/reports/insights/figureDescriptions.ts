@@ -49,11 +49,11 @@ export function describeFigures(context: TextContext, coach: TimeCoach): Figure[
 
 export function describeSuggestion(
   { t, formatters }: TextContext,
-  { segmentIndex, limit }: BudgetSuggestion,
+  { segmentIndex, limit, isSaved }: BudgetSuggestion,
 ): Headline {
   return {
     title: t('insights.costliestSegment', getSegmentMoves(segmentIndex)),
-    detail: t('insights.suggestion', {
+    detail: t(isSaved ? 'insights.savedSuggestion' : 'insights.suggestion', {
       percent: formatters.formatPercent(limit.maxPctOfBase / 100),
       moveNumber: limit.byMove,
     }),

@@ -18,7 +18,19 @@ import type { Headline, ScoreLine } from './insightContent';
 /** A smaller part of a result bar has room only for its number. */
 const MIN_WORDED_SHARE = 0.22;
 
-function buildScoreLine(
+function getScoreValues({ formatters }: TextContext, record: ScoreRecord) {
+  return {
+    percent: formatters.formatPercent(getScoreRatio(record)),
+    count: countRecordGames(record),
+  };
+}
+
+/** Returns `65% in 24 games`. */
+export function describeScore(context: TextContext, record: ScoreRecord): string {
+  return context.t('insights.score', getScoreValues(context, record));
+}
+
+function describeRecord(
   { t, formatters }: TextContext,
   record: ScoreRecord,
   line: Omit<ScoreLine, 'parts' | 'summary'>,
@@ -48,10 +60,10 @@ export function describeOpponent(
   playerKey: string | null,
 ): ScoreLine {
   const points = getPoints(record);
-  return buildScoreLine(context, record, {
+  return describeRecord(context, record, {
     title: record.name,
     score: `${formatPoints(points)} – ${formatPoints(countRecordGames(record) - points)}`,
-    detail: context.t('insights.score', getScoreValues(context, record)),
+    detail: describeScore(context, record),
     selection: {
       title: record.name,
       filter: { playerKey, opponentKey: record.opponentKey, requirement: 'score' },
@@ -77,7 +89,7 @@ export function describeOpening(
   filter: SideFilter,
 ): ScoreLine {
   const { family, variation } = record;
-  return buildScoreLine(context, record, {
+  return describeRecord(context, record, {
     title: variation === '' ? context.t('insights.unnamedVariation') : (variation ?? family),
     score: context.formatters.formatPercent(getScoreRatio(record)),
     detail: describeOpeningTime(context, record),
@@ -93,13 +105,6 @@ export function describeOpening(
   });
 }
 
-function getScoreValues({ formatters }: TextContext, record: ScoreRecord) {
-  return {
-    percent: formatters.formatPercent(getScoreRatio(record)),
-    count: countRecordGames(record),
-  };
-}
-
 /** Names the weakest of `records`, or else states the total score. `records` must not be empty. */
 function describeWeakestRecord<Group extends ScoreRecord>(
   context: TextContext,
@@ -112,7 +117,7 @@ function describeWeakestRecord<Group extends ScoreRecord>(
     return {
       title: getTitle(weakest.record),
       detail: formatters.joinDetails([
-        t('insights.score', getScoreValues(context, weakest.record)),
+        describeScore(context, weakest.record),
         t('insights.otherScore', getScoreValues(context, weakest.rest)),
       ]),
     };

@@ -5,7 +5,7 @@ import type { SideFilter } from '../../domain/coaching/sideFilter';
 import type { Category } from '../../domain/time-control/category';
 import { getCalendarMonth } from '../../storage/coaching/calendarRepository';
 import { findAnchorMs, listFilteredGames } from '../../storage/coaching/filteredGames';
-import { listOpeningRecords, listOpponentRecords } from '../../storage/coaching/scoreRepository';
+import { getOpeningRecords, listOpponentRecords } from '../../storage/coaching/scoreRepository';
 import { getTimeCoach, listCategoryCounts } from '../../storage/coaching/timeCoachRepository';
 import { ARCHIVE_QUERY_KEY } from '../queryClient';
 import { useAppRuntime } from '../useAppRuntime';
@@ -50,11 +50,12 @@ export function useOpponentsQuery(playerKey: string) {
   });
 }
 
-export function useOpeningsQuery(filter: SideFilter) {
+export function useOpeningsQuery(playerKey: string, category: Category | null) {
   const { database } = useAppRuntime();
   return useQuery({
-    queryKey: [ARCHIVE_QUERY_KEY, 'openings', filter],
-    queryFn: () => listOpeningRecords(database, filter),
+    queryKey: [ARCHIVE_QUERY_KEY, 'openings', playerKey, category],
+    placeholderData: keepPreviousData,
+    queryFn: () => getOpeningRecords(database, { playerKey, category }),
   });
 }
 

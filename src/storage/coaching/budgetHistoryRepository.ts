@@ -1,5 +1,6 @@
 import {
   type Budget,
+  BUDGET_HISTORY_LENGTH,
   type BudgetHistory,
   type BudgetOverview,
   isBudgetMet,
@@ -11,8 +12,6 @@ import type { SqlExecutor } from '../../services/database';
 import { getGame } from '../games/gameRepository';
 import { listBudgets } from './budgetRepository';
 import { buildSideCondition } from './buildSideCondition';
-
-const HISTORY_GAME_COUNT = 10;
 
 /** Where both sides of a game match `playerKey`, the side that spent more decides. */
 async function getBudgetHistory(
@@ -26,7 +25,7 @@ async function getBudgetHistory(
     `SELECT game_id AS gameId, MAX(spent_pcts_json ->> ?) AS spentPct
      FROM game_sides WHERE spent_pcts_json ->> ? IS NOT NULL AND ${condition}
      GROUP BY started_at_ms, game_id ORDER BY started_at_ms DESC, game_id DESC
-     LIMIT ${HISTORY_GAME_COUNT}`,
+     LIMIT ${BUDGET_HISTORY_LENGTH}`,
     [movePath, movePath, ...parameters],
   );
   const games = rows.map(({ gameId, spentPct }) => ({

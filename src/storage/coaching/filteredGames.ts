@@ -19,6 +19,18 @@ export async function listFilteredGames(
   return getGameListItems(executor, gameIds);
 }
 
+export async function countFilteredGames(
+  executor: SqlExecutor,
+  filter: SideFilter,
+): Promise<number> {
+  const { condition, parameters } = buildSideCondition(filter);
+  const [row] = await executor.queryRows<{ gameCount: number }>(
+    `SELECT COUNT(DISTINCT game_id) AS gameCount FROM game_sides WHERE ${condition}`,
+    parameters,
+  );
+  return row?.gameCount ?? 0;
+}
+
 /** Returns the earliest (`MIN`) or latest (`MAX`) start, or null when no dated game matches. */
 export async function findGameStartMs(
   executor: SqlExecutor,

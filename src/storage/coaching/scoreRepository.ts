@@ -4,6 +4,7 @@ import type {
   OpponentRecord,
 } from '../../domain/coaching/scoreRecord';
 import type { SideFilter } from '../../domain/coaching/sideFilter';
+import type { BySide } from '../../domain/game/side';
 import type { SqlExecutor } from '../../services/database';
 import { listPlayers } from '../games/playerRepository';
 import { buildSideCondition } from './buildSideCondition';
@@ -33,7 +34,7 @@ export async function listOpponentRecords(
 }
 
 /** Returns the opening families with their variations, both most played first. */
-export async function listOpeningRecords(
+async function listOpeningRecords(
   executor: SqlExecutor,
   filter: SideFilter,
 ): Promise<OpeningFamilyRecord[]> {
@@ -55,4 +56,15 @@ export async function listOpeningRecords(
     const variations = variationRows.filter(({ family }) => family === familyRow.family);
     return { ...familyRow, positionKey: (variations[0] ?? familyRow).positionKey, variations };
   });
+}
+
+/** Returns the openings of the sides that match `filter`, split by color. */
+export async function getOpeningRecords(
+  executor: SqlExecutor,
+  filter: SideFilter,
+): Promise<BySide<OpeningFamilyRecord[]>> {
+  return {
+    white: await listOpeningRecords(executor, { ...filter, side: 'white' }),
+    black: await listOpeningRecords(executor, { ...filter, side: 'black' }),
+  };
 }

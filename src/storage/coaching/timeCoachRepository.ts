@@ -6,24 +6,15 @@ import { CATEGORIES, type Category } from '../../domain/time-control/category';
 import type { SqlExecutor } from '../../services/database';
 import type { Weekday } from '../../services/locale';
 import { buildSideCondition } from './buildSideCondition';
-import { findAnchorMs } from './filteredGames';
+import { countFilteredGames, findAnchorMs } from './filteredGames';
 import { getTimeSummary } from './timeSummary';
 
-interface TimeCoachOptions {
+export interface TimeCoachOptions {
   playerKey: string | null;
   category: Category;
   interval: TrendInterval;
   firstWeekday: Weekday;
   nowMs: number;
-}
-
-async function countFilteredGames(executor: SqlExecutor, filter: SideFilter): Promise<number> {
-  const { condition, parameters } = buildSideCondition(filter);
-  const [row] = await executor.queryRows<{ gameCount: number }>(
-    `SELECT COUNT(DISTINCT game_id) AS gameCount FROM game_sides WHERE ${condition}`,
-    parameters,
-  );
-  return row?.gameCount ?? 0;
 }
 
 /** Returns the categories in which `playerKey` has a verdict, most played first. */

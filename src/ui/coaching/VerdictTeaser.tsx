@@ -17,7 +17,7 @@ export function VerdictTeaser() {
   return (
     <Touchable
       aria-label={t('verdict.unlock')}
-      onPress={() => router.push('/paywall')}
+      onPress={() => router.navigate('/paywall')}
       style={styles.target}
     >
       <View style={[styles.badge, { backgroundColor: colors.surfaceMuted }]}>

@@ -1,0 +1,1 @@
+export { InsightGamesScreen as default } from '../features/insights/InsightGamesScreen';

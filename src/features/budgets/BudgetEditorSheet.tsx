@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  type Budget,
+  type BudgetOverview,
+  MAX_BUDGET_MOVE,
+  MAX_BUDGET_PCT,
+} from '../../domain/coaching/budget';
+import { describeBudget, describeReserve } from '../../reports/coachingDescriptions';
+import { useTextContext } from '../../ui/charts/useGameText';
+import { AppText } from '../../ui/primitives/AppText';
+import { FieldError } from '../../ui/primitives/FieldError';
+import { NumberField } from '../../ui/primitives/NumberField';
+import { FormSheet } from '../../ui/sheets/FormSheet';
+import { SPACING } from '../../ui/theme/tokens';
+import { useBudgetForm } from './useBudgetForm';
+
+const FIELDS = [
+  { name: 'maxPctOfBase', labelKey: 'budgets.percentField' },
+  { name: 'byMove', labelKey: 'budgets.moveField' },
+] as const;
+const BOUNDS = { maxPercent: MAX_BUDGET_PCT, maxMove: MAX_BUDGET_MOVE };
+
+interface BudgetEditorSheetProps {
+  /** Null creates a budget. */
+  budget: Budget | null;
+  overview: BudgetOverview;
+  onClose: () => void;
+}
+
+export function BudgetEditorSheet({ budget, overview, onClose }: BudgetEditorSheetProps) {
+  const context = useTextContext();
+  const { t } = context;
+  const budgets = overview.histories.map((history) => history.budget);
+  const { input, setInput, limit, errors, submitForm, ...status } = useBudgetForm(
+    budget,
+    budgets,
+    onClose,
+  );
+  return (
+    <FormSheet
+      {...status}
+      title={budget === null ? t('budgets.add') : t('budgets.edit')}
+      onSave={submitForm}
+      onClose={onClose}
+    >
+      <View style={styles.row}>
+        {FIELDS.map(({ name, labelKey }) => (
+          <View key={name} style={styles.field}>
+            <View style={styles.row}>
+              <NumberField
+                label={t(labelKey)}
+                value={input[name]}
+                onChangeText={(text) => setInput({ ...input, [name]: text })}
+                isInvalid={errors[name] !== undefined}
+              />
+            </View>
+            <FieldError message={errors[name] && t(`budgets.errors.${errors[name]}`, BOUNDS)} />
+          </View>
+        ))}
+      </View>
+      {limit && (
+        <View accessible>
+          <AppText variant="bodyStrong" align="center">
+            {describeBudget(context, limit)}
+          </AppText>
+          <AppText variant="label" color="textMuted" align="center">
+            {describeReserve(t, limit, overview.exampleControl)}
+          </AppText>
+        </View>
+      )}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  field: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,94 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TimeCoachChoice } from '../../state/coaching/insightsQueries';
+import { useExportInsights } from '../../state/coaching/useExportInsights';
+import { useInsightsPlayer } from '../../state/coaching/useInsightsPlayer';
+import { INSIGHTS_TABS, type InsightsTab } from '../../ui/coaching/insightsTabs';
+import { PlayerPicker } from '../../ui/coaching/PlayerPicker';
+import { IconButton } from '../../ui/primitives/IconButton';
+import { SegmentedControl } from '../../ui/primitives/SegmentedControl';
+import { QueryContent } from '../../ui/screen/QueryContent';
+import { Screen } from '../../ui/screen/Screen';
+import { TabHeader } from '../../ui/screen/TabHeader';
+import { SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
+import { CalendarTab } from './calendar/CalendarTab';
+import { EmptyTab } from './EmptyTab';
+import { HeadToHeadTab } from './scores/HeadToHeadTab';
+import { OpeningsTab } from './scores/OpeningsTab';
+import { TabScrollView } from './TabScrollView';
+import { TimeCoachTab } from './time-coach/TimeCoachTab';
+
+const MAX_PLAYER_PICKER_WIDTH = 164;
+
+export function ProInsights() {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<InsightsTab>('timeCoach');
+  const [choice, setChoice] = useState<TimeCoachChoice>({ category: null, interval: 'week' });
+  const allowsEveryone = tab === 'timeCoach' || tab === 'calendar';
+  const { playersQuery, playerKey, playerName, selectPlayer } = useInsightsPlayer({
+    allowsEveryone,
+  });
+  const { canExport, exportInsights } = useExportInsights();
+
+  function renderTab() {
+    if (tab === 'timeCoach') {
+      return (
+        <TimeCoachTab key={playerKey} playerKey={playerKey} choice={choice} onChoose={setChoice} />
+      );
+    }
+    if (tab === 'calendar') {
+      return <CalendarTab key={playerKey} playerKey={playerKey} />;
+    }
+    if (playerKey === null) {
+      return (
+        <TabScrollView>
+          <EmptyTab tab={tab} />
+        </TabScrollView>
+      );
+    }
+    const ScoreTab = tab === 'headToHead' ? HeadToHeadTab : OpeningsTab;
+    return <ScoreTab key={playerKey} playerKey={playerKey} />;
+  }
+
+  const header = (
+    <TabHeader title={t('app.tabs.insights')}>
+      <View style={styles.playerPicker}>
+        <PlayerPicker
+          players={playersQuery.data ?? []}
+          playerKey={playerKey}
+          allowsEveryone={allowsEveryone}
+          onSelect={selectPlayer}
+        />
+      </View>
+      <IconButton
+        icon={Share}
+        label={t('insights.export')}
+        isDisabled={!canExport}
+        onPress={() => exportInsights({ playerKey, playerName, interval: choice.interval })}
+      />
+    </TabHeader>
+  );
+
+  return (
+    <Screen hasTabBar isScrollable={false} header={header}>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          label={t('app.tabs.insights')}
+          optionRole="tab"
+          options={INSIGHTS_TABS.map((value) => ({ value, label: t(`insights.tabs.${value}`) }))}
+          selectedValue={tab}
+          onSelect={setTab}
+        />
+      </View>
+      <QueryContent query={playersQuery}>{renderTab}</QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  playerPicker: { flexShrink: 1, maxWidth: MAX_PLAYER_PICKER_WIDTH },
+  tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+});

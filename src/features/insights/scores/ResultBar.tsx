@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { OUTCOME_COLORS } from '../../../graphics/coachingColors';
+import type { ResultPart } from '../../../reports/insights/insightContent';
+import { ToneView } from '../../../ui/coaching/ToneView';
+import { AppText } from '../../../ui/primitives/AppText';
+import { useTheme } from '../../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../../ui/theme/tokens';
+
+/** The percentage of the bar that is divided strictly by share. The rest lets short labels fit. */
+const PROPORTIONAL_PCT = 72;
+
+function ResultBlock({ outcome, share, label }: ResultPart) {
+  const { colors } = useTheme();
+  const { fill, text } = OUTCOME_COLORS[outcome];
+  const style = [
+    styles.block,
+    { flexGrow: share, minWidth: `${share * PROPORTIONAL_PCT}%`, backgroundColor: colors[fill] },
+  ] as const;
+  const labelText = (
+    <AppText variant="badge" color={text} align="center" maxFontSizeMultiplier={1.3}>
+      {label}
+    </AppText>
+  );
+  return outcome === 'lost' ? (
+    <ToneView tone="negative" style={style}>
+      {labelText}
+    </ToneView>
+  ) : (
+    <View style={style}>{labelText}</View>
+  );
+}
+
+export function ResultBar({ parts }: { parts: readonly ResultPart[] }) {
+  return (
+    <View style={styles.bar}>
+      {parts.map((part) => (
+        <ResultBlock key={part.outcome} {...part} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Wins stay on the left in every language, like the first number of the score.
+  bar: {
+    direction: 'ltr',
+    flexDirection: 'row',
+    gap: 2,
+    borderRadius: RADIUS.badge,
+    overflow: 'hidden',
+  },
+  block: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 2,
+  },
+});
