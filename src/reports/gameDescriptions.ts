@@ -1,15 +1,48 @@
-import { formatRemainingTime } from '../domain/clock/clockDisplay';
+import { formatClockTime, formatRemainingTime } from '../domain/clock/clockDisplay';
 import { formatDuration } from '../domain/clock/duration';
-import { buildClockCurve } from '../domain/game/clockCurve';
+import { buildClockCurve, hasClockReadings, hasMissingReadings } from '../domain/game/clockCurve';
+import type { GameOutcome, GameResult, ImportedTags } from '../domain/game/game';
+import type { LongestThinks } from '../domain/game/longestThinks';
 import { getPlayerStats, type PlayerStats, sortByThinkTime } from '../domain/game/playerStats';
-import { type BySide, mapSides, SIDES } from '../domain/game/side';
-import type { TimedGame, TimelineEntry } from '../domain/game/timeline';
+import { formatResult } from '../domain/game/scoreNotation';
+import { type BySide, getMoveNumber, mapSides, SIDES } from '../domain/game/side';
+import {
+  buildTimeline,
+  hasThinkTime,
+  type TimedGame,
+  type TimelineEntry,
+} from '../domain/game/timeline';
+import type { Opening } from '../domain/openings/findOpening';
 import type { TextContext } from './reportContext';
 
 // The wording that the game report shares with the app's screens.
 
-/** Stands for a time that the game does not record. */
-export const MISSING_VALUE_TEXT = '–';
+/** Stands for a value that the game does not record. */
+const MISSING_VALUE_TEXT = '–';
+
+export function describeClock(clockMs: number | null): string {
+  return clockMs === null ? MISSING_VALUE_TEXT : formatClockTime(clockMs);
+}
+
+export function describeOpening({ family, variation }: Opening): string {
+  return variation === '' ? family : `${family}: ${variation}`;
+}
+
+/** Returns the text between the names in a title: the score, or a dash for an unfinished game. */
+export function describeScore(result: GameResult): string {
+  return result === '*' ? MISSING_VALUE_TEXT : formatResult(result);
+}
+
+export function describeEvent({ t, formatters }: TextContext, tags: ImportedTags): string {
+  const round = tags.round === '' ? null : t('gameDetail.round', { round: tags.round });
+  return formatters.joinDetails([tags.event, round]);
+}
+
+/** Returns `0–1 · Resignation`. An unfinished game has no score. */
+export function describeOutcome({ t, formatters }: TextContext, outcome: GameOutcome): string {
+  const score = outcome.result === '*' ? null : formatResult(outcome.result);
+  return formatters.joinDetails([score, t(`chess.termination.${outcome.termination}`)]);
+}
 
 /** Returns `14. Be3`, `14… Nf4`, or `Move 14` for a press without a recorded move. */
 export function describeMove({ t }: TextContext, { side, moveNumber, san }: TimelineEntry): string {
@@ -82,4 +115,28 @@ export function describeStats(
         return value === null ? MISSING_VALUE_TEXT : formatValue(value);
       }),
     }));
+}
+
+/** Says what the statistics leave out, or returns null when every press has its reading. */
+export function describeMissingReadings({ t }: TextContext, game: TimedGame): string | null {
+  if (!hasMissingReadings(game)) {
+    return null;
+  }
+  const hasAnyTime = hasClockReadings(game) || buildTimeline(game).some(hasThinkTime);
+  return t(hasAnyTime ? 'gameDetail.someReadingsMissing' : 'gameDetail.allReadingsMissing');
+}
+
+/** Describes a game that has at least one move and a later press without a move. */
+export function describeRecordedMoves({ t }: TextContext, game: TimedGame): string {
+  return t('gameDetail.partlyRecorded', {
+    moveNumber: getMoveNumber(game.sanMoves.length - 1),
+    lastMoveNumber: getMoveNumber(buildTimeline(game).length - 1),
+  });
+}
+
+export function describeTimeShare({ t, formatters }: TextContext, thinks: LongestThinks): string {
+  return t('gameDetail.timeShare', {
+    count: thinks.entries.length,
+    percent: formatters.formatPercent(thinks.timeShare),
+  });
 }

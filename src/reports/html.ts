@@ -27,3 +27,8 @@ export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Ht
 export function trustMarkup(markup: string): Html {
   return { markup };
 }
+
+/** Serializes `value` as the content of a JSON script element, which no string in it can close. */
+export function serializeScriptJson(value: object): Html {
+  return { markup: JSON.stringify(value).replaceAll('<', '\\u003c') };
+}

@@ -11,7 +11,7 @@ body {
   font: 16px/1.4 Inter, system-ui, -apple-system, "Segoe UI", Roboto, sans-serif;
   overflow-wrap: anywhere;
 }
-main { display: flex; flex-direction: column; gap: 12px; max-width: 960px; margin: auto; padding: 24px 16px; }
+main { display: flex; flex-direction: column; gap: 12px; max-width: 920px; margin: auto; padding: 24px 16px; }
 footer { padding: 0 16px 32px; text-align: center; }
 h1, h2 { font-weight: 600; }
 h1 { font-size: 30px; line-height: 1.25; }

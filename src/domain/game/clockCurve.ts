@@ -18,3 +18,8 @@ export function buildClockCurve(game: TimedGame, side: Side): (number | null)[] 
 export function hasClockReadings(game: TimedGame): boolean {
   return game.events.some((event) => event.type === 'press' && event.clockMs !== null);
 }
+
+/** Returns true when an imported game lacks the reading of at least one press. */
+export function hasMissingReadings(game: TimedGame): boolean {
+  return game.events.some((event) => event.clockMs === null);
+}

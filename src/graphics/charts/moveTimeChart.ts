@@ -1,4 +1,4 @@
-import { scalePow } from 'd3-scale';
+import { scaleLinear, scalePow } from 'd3-scale';
 
 import { SECOND_MS } from '../../domain/clock/duration';
 import { sortByThinkTime } from '../../domain/game/playerStats';
@@ -65,10 +65,9 @@ function buildBarPath(centerX: number, width: number, startY: number, endY: numb
 
 function buildBars(
   timeline: readonly TimelineEntry[],
-  plot: PlotArea,
+  getX: (moveNumber: number) => number,
   scale: ThinkScale,
 ): Pick<ChartDrawing, 'shapes' | 'targets'> {
-  const getX = createMoveScale(plot, timeline.at(-1)?.moveNumber ?? 0);
   const width = Math.min(BAR.maxWidth, BAR.widthRatio * (getX(1) - getX(0)));
   const bars = timeline.filter(hasThinkTime).map(({ ply, side, moveNumber, thinkMs }) => {
     const x = getX(moveNumber);
@@ -121,14 +120,15 @@ export function buildMoveTimeChart(options: MoveTimeChartOptions): ChartDrawing 
   const ticks = SIDES.flatMap((side) => listTicks(scale, side, formatThinkTime));
   const tickTexts = ticks.map((tick) => tick.text);
   const plot = getPlotArea(size, tickTexts, names);
-  const bars = buildBars(timeline, plot, scale);
+  const moveCount = timeline.at(-1)?.moveNumber ?? 0;
+  const bars = buildBars(timeline, createMoveScale(plot, moveCount), scale);
   const nameY = mapSides((side) => getBarEndY(scale, side, 8));
   return {
     ...size,
     shapes: [buildGridLines(plot, [...ticks, { y: scale.baselineY }]), ...bars.shapes],
     labels: [
       ...buildTimeLabels(plot, ticks),
-      ...buildMoveLabels(plot, timeline.at(-1)?.moveNumber ?? 0),
+      ...buildMoveLabels(plot, moveCount),
       ...buildNameLabels(plot, names, plot.right, nameY),
     ],
     targets: bars.targets,
@@ -142,6 +142,8 @@ export function buildMoveTimeSparkline(
   height: number,
 ): ChartDrawing {
   const plot = { left: 0, right: width, top: 0, bottom: height };
-  const bars = buildBars(timeline, plot, createThinkScale(timeline, plot));
+  const moveCount = timeline.at(-1)?.moveNumber ?? 0;
+  const getX = scaleLinear([0.5, moveCount + 0.5], [0, width]);
+  const bars = buildBars(timeline, getX, createThinkScale(timeline, plot));
   return { width, height, labels: [], ...bars };
 }

@@ -1,0 +1,1 @@
+export { AddMovesScreen as default } from '../../../features/add-moves/AddMovesScreen';

@@ -1,0 +1,24 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+
+import { useGoBack } from '../../ui/screen/useGoBack';
+import { DiscardChangesSheet } from '../../ui/sheets/DiscardChangesSheet';
+
+/** Asks for confirmation before the screen closes while `hasUnsavedMoves` is true. */
+export function UnsavedMovesGuard({ hasUnsavedMoves }: { hasUnsavedMoves: boolean }) {
+  const goBack = useGoBack();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const allowRemoval = usePreventRemove(hasUnsavedMoves, () => setIsConfirming(true));
+
+  function discardMoves() {
+    setIsConfirming(false);
+    allowRemoval();
+    goBack();
+  }
+
+  return (
+    isConfirming && (
+      <DiscardChangesSheet onDiscard={discardMoves} onKeepEditing={() => setIsConfirming(false)} />
+    )
+  );
+}

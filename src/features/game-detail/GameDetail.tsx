@@ -1,0 +1,81 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useTranslation } from 'react-i18next';
+
+import type { GameRecord } from '../../domain/game/gameRecord';
+import { useFormatters } from '../../i18n/useFormatters';
+import { MoveTimeCard } from '../../ui/charts/MoveTimeCard';
+import { TimeLeftCard } from '../../ui/charts/TimeLeftCard';
+import { BudgetResultsCard } from '../../ui/coaching/BudgetResultsCard';
+import { IconButton } from '../../ui/primitives/IconButton';
+import { Screen } from '../../ui/screen/Screen';
+import { StackHeader } from '../../ui/screen/StackHeader';
+import { GameActions } from './GameActions';
+import { GameHeader } from './GameHeader';
+import { LongestThinkCards } from './LongestThinkCards';
+import { MissingDataCard } from './MissingDataCard';
+import { NoteCard } from './NoteCard';
+import { GameSheets } from './sheets/GameSheets';
+import { StatsCard } from './StatsCard';
+import { useGameDetail } from './useGameDetail';
+import { VerdictCard } from './VerdictCard';
+
+export function GameDetail({ record }: { record: GameRecord }) {
+  const { game } = record;
+  const { t } = useTranslation();
+  const { formatGameStart } = useFormatters();
+  const detail = useGameDetail(record);
+  const { names, coaching, selectedPly, setSheetName } = detail;
+  const chartHandlers = { onSelectPly: detail.setSelectedPly, onOpenPly: detail.openPly };
+  const header = (
+    <StackHeader title={formatGameStart(game.startedAt)}>
+      <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => setSheetName('menu')} />
+    </StackHeader>
+  );
+  return (
+    <>
+      <Screen header={header}>
+        <GameHeader
+          record={record}
+          names={names}
+          verdicts={coaching.verdicts}
+          hasLockedVerdict={coaching.hasLockedVerdict}
+        />
+        <GameActions
+          game={game}
+          isSharing={detail.isSharing}
+          onReplay={detail.openReplay}
+          onAddMoves={detail.openAddMoves}
+          onShare={detail.shareGameReport}
+          onAnalyze={detail.requestAnalysis}
+        />
+        <MissingDataCard
+          game={game}
+          onAddMoves={detail.openAddMoves}
+          onChooseControl={() => setSheetName('control')}
+        />
+        <StatsCard game={game} names={names} />
+        <MoveTimeCard
+          game={game}
+          selectedPly={selectedPly ?? detail.longestThinkPly}
+          {...chartHandlers}
+        />
+        <TimeLeftCard
+          game={game}
+          markers={coaching.markers}
+          selectedPly={selectedPly}
+          {...chartHandlers}
+        />
+        <VerdictCard verdicts={coaching.verdicts} names={names} />
+        <BudgetResultsCard game={game} budgets={coaching.budgets} />
+        <LongestThinkCards game={game} names={names} onOpenPly={detail.openPly} />
+        <NoteCard note={game.note} onEdit={() => setSheetName('note')} />
+      </Screen>
+      <GameSheets
+        record={record}
+        sheetName={detail.sheetName}
+        onChangeSheet={setSheetName}
+        onEditMoves={detail.openAddMoves}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { GameRecord } from '../../domain/game/gameRecord';
+import type { BySide } from '../../domain/game/side';
+import { sampleClockCurves } from '../../graphics/clockCurvesSvg';
+import { isolateText } from '../../i18n/bidi';
+import { getControlLabel } from '../../i18n/gameLabels';
+import type { SideVerdict } from '../../reports/game/gameReportData';
+import { describeEvent, describeOpening, describeScore } from '../../reports/gameDescriptions';
+import { useTextContext } from '../../ui/charts/useGameText';
+import { VerdictBadge } from '../../ui/coaching/VerdictBadge';
+import { VerdictTeaser } from '../../ui/coaching/VerdictTeaser';
+import { GameThumbnail } from '../../ui/games/GameThumbnail';
+import { AppText } from '../../ui/primitives/AppText';
+import { LeftToRight } from '../../ui/primitives/LeftToRight';
+import { SPACING } from '../../ui/theme/tokens';
+
+const MAX_THUMBNAIL_SIZE = 144;
+const THUMBNAIL_WIDTH_RATIO = 0.29;
+
+interface GameHeaderProps {
+  record: GameRecord;
+  names: BySide<string>;
+  verdicts: readonly SideVerdict[];
+  hasLockedVerdict: boolean;
+}
+
+export function GameHeader({ record, names, verdicts, hasLockedVerdict }: GameHeaderProps) {
+  const { game, board } = record;
+  const context = useTextContext();
+  const { t, formatters } = context;
+  const { width } = useWindowDimensions();
+  const thumbnailSize = Math.min(Math.round(width * THUMBNAIL_WIDTH_RATIO), MAX_THUMBNAIL_SIZE);
+  const thumbnail = board
+    ? { fen: board.finalFen, lastMoveUci: board.lastMoveUci }
+    : { clockCurves: sampleClockCurves(game) };
+  const title = [names.white, describeScore(game.result), names.black]
+    .map((text) => isolateText(text, 'ltr'))
+    .join(' ');
+  const details = [
+    formatters.joinDetails([
+      t(`chess.termination.${game.termination}`),
+      getControlLabel(t, game.controlSnapshot),
+    ]),
+    board?.opening && describeOpening(board.opening),
+    game.importedTags && describeEvent(context, game.importedTags),
+  ].filter((detail) => detail);
+
+  return (
+    <View style={styles.header}>
+      <GameThumbnail thumbnail={thumbnail} size={thumbnailSize} />
+      <View style={styles.texts}>
+        <LeftToRight style={styles.title}>
+          <AppText role="heading" variant="title" numberOfLines={3}>
+            {title}
+          </AppText>
+        </LeftToRight>
+        {details.map((detail) => (
+          <AppText key={detail} variant="label" color="textMuted" numberOfLines={3}>
+            {detail}
+          </AppText>
+        ))}
+        {/* The verdict card names the side of each badge for screen readers. */}
+        {verdicts.length > 0 && (
+          <View aria-hidden style={styles.badges}>
+            {verdicts.map(({ side, verdict }) => (
+              <VerdictBadge key={side} verdict={verdict} />
+            ))}
+          </View>
+        )}
+        {hasLockedVerdict && <VerdictTeaser />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  texts: { flex: 1 },
+  title: { maxWidth: '100%', alignSelf: 'flex-start', marginBottom: SPACING.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.sm },
+});

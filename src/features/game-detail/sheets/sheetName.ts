@@ -1,0 +1,1 @@
+export type SheetName = 'menu' | 'edit' | 'note' | 'control' | 'analysis';

@@ -1,0 +1,76 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { GameRecord } from '../../domain/game/gameRecord';
+import { sortByThinkTime } from '../../domain/game/playerStats';
+import { buildTimeline } from '../../domain/game/timeline';
+import { getControlLabel } from '../../i18n/gameLabels';
+import { buildGameReport, getReportBaseName } from '../../reports/game/gameReport';
+import { useShareReport } from '../../state/reports/useShareReport';
+import { useIsOnline } from '../../state/useIsOnline';
+import { usePlayerLabels } from '../../ui/charts/useGameText';
+import { useShowToast } from '../../ui/screen/toastContext';
+import type { SheetName } from './sheets/sheetName';
+import { useGameCoaching } from './useGameCoaching';
+
+export function useGameDetail(record: GameRecord) {
+  const { game } = record;
+  const { t } = useTranslation();
+  const router = useRouter();
+  const showToast = useShowToast();
+  const isOnline = useIsOnline();
+  const names = usePlayerLabels(game);
+  const coaching = useGameCoaching(game);
+  const { shareReport, isSharing } = useShareReport();
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const [selectedPly, setSelectedPly] = useState<number | null>(null);
+
+  function openReplay(ply?: number) {
+    const params = { gameId: game.id, ...(ply === undefined ? {} : { ply }) };
+    router.navigate({ pathname: '/games/[gameId]/replay', params });
+  }
+
+  /** Selects `ply`, and shows it in Replay when its move is recorded. */
+  function openPly(ply: number) {
+    setSelectedPly(ply);
+    if (ply <= game.sanMoves.length) {
+      openReplay(ply);
+    }
+  }
+
+  function shareGameReport() {
+    const { verdicts, markers } = coaching;
+    const controlLabel = getControlLabel(t, game.controlSnapshot);
+    shareReport({
+      baseName: getReportBaseName(game, names),
+      buildReport: (context) =>
+        buildGameReport(context, { ...record, names, controlLabel, verdicts, markers }),
+    });
+  }
+
+  function requestAnalysis() {
+    if (isOnline) {
+      setSheetName('analysis');
+    } else {
+      showToast({ message: t('common.offline') });
+    }
+  }
+
+  return {
+    names,
+    coaching,
+    sheetName,
+    setSheetName,
+    selectedPly,
+    setSelectedPly,
+    longestThinkPly: sortByThinkTime(buildTimeline(game))[0]?.ply,
+    openPly,
+    openReplay,
+    openAddMoves: () =>
+      router.navigate({ pathname: '/games/[gameId]/add-moves', params: { gameId: game.id } }),
+    shareGameReport,
+    isSharing,
+    requestAnalysis,
+  };
+}
