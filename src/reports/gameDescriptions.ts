@@ -3,6 +3,7 @@ import { formatDuration } from '../domain/clock/duration';
 import { buildClockCurve, hasClockReadings, hasMissingReadings } from '../domain/game/clockCurve';
 import type { GameOutcome, GameResult, ImportedTags } from '../domain/game/game';
 import type { LongestThinks } from '../domain/game/longestThinks';
+import { formatNumberedMove } from '../domain/game/moveNotation';
 import { getPlayerStats, type PlayerStats, sortByThinkTime } from '../domain/game/playerStats';
 import { formatResult } from '../domain/game/scoreNotation';
 import { type BySide, getMoveNumber, mapSides, SIDES } from '../domain/game/side';
@@ -18,7 +19,7 @@ import type { TextContext } from './reportContext';
 // The wording that the game report shares with the app's screens.
 
 /** Stands for a value that the game does not record. */
-const MISSING_VALUE_TEXT = '–';
+export const MISSING_VALUE_TEXT = '–';
 
 export function describeClock(clockMs: number | null): string {
   return clockMs === null ? MISSING_VALUE_TEXT : formatClockTime(clockMs);
@@ -46,10 +47,9 @@ export function describeOutcome({ t, formatters }: TextContext, outcome: GameOut
 
 /** Returns `14. Be3`, `14… Nf4`, or `Move 14` for a press without a recorded move. */
 export function describeMove({ t }: TextContext, { side, moveNumber, san }: TimelineEntry): string {
-  if (san === null) {
-    return t('chess.moveNumber', { moveNumber });
-  }
-  return `${moveNumber}${side === 'white' ? '.' : '…'} ${san}`;
+  return san === null
+    ? t('chess.moveNumber', { moveNumber })
+    : formatNumberedMove(side, moveNumber, san);
 }
 
 /** Returns `14. Be3 · 38 s`. */

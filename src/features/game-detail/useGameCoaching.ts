@@ -4,15 +4,15 @@ import { getBudgetMarkers } from '../../domain/coaching/budgetResults';
 import { getVerdictEvidence } from '../../domain/coaching/verdict';
 import type { Game } from '../../domain/game/game';
 import { SIDES } from '../../domain/game/side';
-import { useLocalization } from '../../i18n/coaching/localization';
-import { getEvidenceLabel } from '../../i18n/coaching/verdictLabels';
+import { describeEvidence } from '../../reports/coachingDescriptions';
 import type { SideVerdict } from '../../reports/game/gameReportData';
 import { useActiveBudgets } from '../../state/coaching/budgetQueries';
 import { useIsPro } from '../../state/entitlement/useEntitlement';
+import { useTextContext } from '../../ui/charts/useGameText';
 
 /** Returns the Pro content of a game. Every list is empty for a free user. */
 export function useGameCoaching(game: Game) {
-  const localization = useLocalization();
+  const context = useTextContext();
   const isPro = useIsPro();
   const budgets = useActiveBudgets();
   const markers = useMemo(() => getBudgetMarkers(game, budgets), [game, budgets]);
@@ -23,7 +23,7 @@ export function useGameCoaching(game: Game) {
           {
             side,
             verdict: evidence.verdict,
-            evidenceText: getEvidenceLabel(localization, evidence),
+            evidenceText: describeEvidence(context, evidence),
           },
         ]
       : [];

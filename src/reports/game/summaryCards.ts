@@ -3,6 +3,7 @@ import type { Side } from '../../domain/game/side';
 import { buildTimeline, hasThinkTime } from '../../domain/game/timeline';
 import { buildMoveTimeChart } from '../../graphics/charts/moveTimeChart';
 import { buildTimeLeftChart } from '../../graphics/charts/timeLeftChart';
+import { VERDICT_COLORS } from '../../graphics/coachingColors';
 import { buildChartMarkup } from '../chartMarkup';
 import {
   describeMissingReadings,
@@ -18,7 +19,6 @@ import type { GameReportData } from './gameReportData';
 
 /** Charts scale with their card. At this width their labels stay legible on a phone. */
 const CHART_WIDTH = 360;
-const VERDICT_TONES = { clean: 'positive', scrambled: 'warning', flagged: 'negative' };
 
 export function buildPlayerMarkup(side: Side, name: string): Html {
   return html`<span class="player ${side}"><bdi>${name}</bdi></span>`;
@@ -89,7 +89,7 @@ export function buildVerdictCard(
       html`<div>
         <div class="row">
           ${buildPlayerMarkup(side, names[side])}
-          <span class="badge ${VERDICT_TONES[verdict]}">${t(`verdict.name.${verdict}`)}</span>
+          <span class="badge ${VERDICT_COLORS[verdict].tone}">${t(`verdict.name.${verdict}`)}</span>
         </div>
         <p class="muted">${evidenceText}</p>
       </div>`,

@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TimelineEntry } from '../../domain/game/timeline';
@@ -54,7 +54,7 @@ interface MoveStripProps {
 
 /** The moves with their think times, in one scrolling line that centers the selected ply. */
 export function MoveStrip({ entries, selectedPly, onSelectPly }: MoveStripProps) {
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollViewInstance>(null);
   const { width, onLayout } = useLayoutSize();
   const [contentWidth, setContentWidth] = useState(0);
   const isMotionReduced = useReducedMotion();
