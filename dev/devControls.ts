@@ -27,6 +27,8 @@ interface SeedData {
 export function createDevControls(runtime: AppRuntime, serviceControls: ServiceControls) {
   const { services, database, queryClient, settingsStore } = runtime;
 
+  const { startGame, dispatchCommand } = runtime.liveGameStore.getState().actions;
+
   async function seedData({ games = [], controls = [], budgets = [] }: SeedData) {
     await seedGames(database, games);
     await Promise.all(controls.map((control) => saveTimeControl(database, control)));
@@ -43,6 +45,8 @@ export function createDevControls(runtime: AppRuntime, serviceControls: ServiceC
     ...serviceControls,
     loadSampleData,
     seedData,
+    startGame,
+    dispatchCommand,
     openRoute: (href: string) => router.navigate(href),
     updateSettings: (changes: Partial<Settings>) =>
       settingsStore.getState().updateSettings(changes),

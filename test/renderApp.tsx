@@ -66,7 +66,8 @@ async function launchApp(
     async relaunchApp(relaunchOptions: LaunchOptions = {}) {
       storage.database.injectFailure(() => true);
       await view.unmount();
-      jest.clearAllTimers();
+      // Clears the pending timers and keeps the current time.
+      jest.useFakeTimers({ now: jest.now() });
       storage.database.injectFailure(null);
       return launchApp(storage, relaunchOptions);
     },

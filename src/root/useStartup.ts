@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import type { Services } from '../services/services';
 import { type AppRuntime, createAppRuntime } from '../state/appRuntime';
+import { loadActiveFaceFont } from '../state/faces/loadActiveFaceFont';
 import { NewerDatabaseError } from '../storage/migrations/migrateDatabase';
 import { UI_FONTS } from '../ui/theme/typography';
 import type { Failure } from './FailureScreen';
@@ -19,6 +20,7 @@ async function runStartup(services: Services): Promise<Startup> {
       createAppRuntime(services),
       loadAsync(UI_FONTS).catch(services.logError),
     ]);
+    await loadActiveFaceFont(runtime).catch(services.logError);
     return { status: 'ready', runtime };
   } catch (error) {
     services.logError(error);

@@ -40,6 +40,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
   return (
     <Overlay onRequestClose={onClose}>
       <View
+        testID="sheet"
         aria-modal
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, { direction }]}
@@ -63,10 +64,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
             onPress={() => onClose()}
             style={[StyleSheet.absoluteFill, styles.backdrop]}
           />
-          <Animated.View
-            testID="sheet"
-            style={[styles.panel, { backgroundColor: colors.surface }, panelStyle]}
-          >
+          <Animated.View style={[styles.panel, { backgroundColor: colors.surface }, panelStyle]}>
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
             <ScrollView
               alwaysBounceVertical={false}
