@@ -5,6 +5,7 @@ import { getPlySide } from '../../src/domain/game/side';
 import { applyGameAction, type GameAction } from '../../src/domain/live-game/applyGameAction';
 import { createLiveGame } from '../../src/domain/live-game/liveGame';
 import { buildTimeControl } from '../builders/buildTimeControl';
+import { pressAt } from './clockActions';
 
 export const FOOLS_MATE = ['f3', 'e5', 'g4', 'Qh4#'];
 /** Four plies that return to the initial position. */

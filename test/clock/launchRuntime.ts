@@ -47,7 +47,8 @@ async function launchRuntime(database: TestDatabase, options: LaunchOptions) {
     /** Lets the pending writes complete, then simulates process death and a reboot. */
     async relaunchRuntime() {
       await jest.advanceTimersByTimeAsync(0);
-      jest.clearAllTimers();
+      // Reinstalling the fake timers removes the timeouts of the previous process.
+      jest.useFakeTimers({ now: jest.now() });
       database.injectFailure(null);
       return launchRuntime(database, options);
     },

@@ -54,7 +54,10 @@ export function getPressEvents<Time>(events: readonly ClockEvent<Time>[]): Press
 
 /** Returns the remaining time at the instant of `press`, before any time was credited. */
 export function getRemainingAtPressMs(press: PressEvent): number | null {
-  return press.clockMs === null
-    ? null
-    : Math.max(0, press.clockMs - press.bonusMs - press.periodAddedMs);
+  if (press.clockMs === null) {
+    return null;
+  }
+  const beforeBonusMs = Math.max(0, press.clockMs - press.bonusMs);
+  // In an imported game, the move may already have used some of the period's time.
+  return beforeBonusMs > press.periodAddedMs ? beforeBonusMs - press.periodAddedMs : beforeBonusMs;
 }

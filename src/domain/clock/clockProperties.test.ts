@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildTimeControl } from '../../../test/builders/buildTimeControl';
 import { runClock } from '../../../test/clock/clockActions';

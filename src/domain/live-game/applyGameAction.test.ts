@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { OPERA_GAME_SAN_MOVES } from '../../../test/builders/buildGame';
 import { pauseAt, resumeAt, startAt } from '../../../test/clock/clockActions';

@@ -3,6 +3,7 @@ import { restoreGame } from '../../domain/live-game/draft';
 import { readDraft } from '../../storage/draftRepository';
 import type { LiveGameContext } from './liveGameContext';
 import { createLiveGameStore, type LiveGameStore, type RecoveredState } from './liveGameStore';
+import { subscribeCalls } from './subscribeCalls';
 import { subscribeFeedback } from './subscribeFeedback';
 import { subscribeFlagTimer } from './subscribeFlagTimer';
 import { subscribeKeepAwake } from './subscribeKeepAwake';
@@ -34,8 +35,6 @@ export async function openLiveGameStore(context: LiveGameContext): Promise<LiveG
   subscribeKeepAwake(store, context);
   subscribeFeedback(store, context);
   subscribeTimeAlerts(store, context);
-  context.services.calls.subscribe((startedAtMs) => {
-    store.getState().actions.dispatchCommand({ type: 'pauseForCall' }, startedAtMs);
-  });
+  subscribeCalls(store, context);
   return store;
 }
