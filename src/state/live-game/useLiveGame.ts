@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import type { GameRecord } from '../../domain/game/gameRecord';
 import type { LiveGame } from '../../domain/live-game/liveGame';
 import { useAppRuntime } from '../useAppRuntime';
 import { getGameInProgress, type LiveGameActions, type LiveGameState } from './liveGameStore';
@@ -30,4 +31,9 @@ export function useHasDraftFailed(): boolean {
 /** Returns whether a finished game could not be written to the diary. */
 export function useHasSaveFailed(): boolean {
   return useLiveGameState((state) => state.hasSaveFailed);
+}
+
+/** Returns the version of a finished game that is waiting to be written to the diary. */
+export function useUnsavedRecord(gameId: string): GameRecord | undefined {
+  return useLiveGameState((state) => state.unsavedRecords.find(({ game }) => game.id === gameId));
 }

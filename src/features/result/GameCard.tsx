@@ -1,0 +1,74 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Scale from 'lucide-react-native/icons/scale';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canAddMoves } from '../../domain/game/addMoves';
+import { getFlagCorrection } from '../../domain/game/flagCorrection';
+import { type Game, getPlayerNames } from '../../domain/game/game';
+import type { GameRecord } from '../../domain/game/gameRecord';
+import { type Side, SIDES } from '../../domain/game/side';
+import { usePlayerSuggestions } from '../../state/games/playerQueries';
+import { usePlayerLabels } from '../../ui/charts/useGameText';
+import { PlayerNamesSheet } from '../../ui/players/PlayerNamesSheet';
+import { ListCard } from '../../ui/primitives/Card';
+import { ActionRow } from './ActionRow';
+import { OpeningRow } from './OpeningRow';
+import { PlayerRow } from './PlayerRow';
+
+interface GameCardProps {
+  record: GameRecord;
+  hasSaveFailed: boolean;
+  onEdit: (changes: Partial<Game>) => void;
+  onAddMoves: () => void;
+}
+
+/** The players, the opening, and the corrections that the game allows. */
+export function GameCard({ record, hasSaveFailed, onEdit, onAddMoves }: GameCardProps) {
+  const { t } = useTranslation();
+  const { game, board } = record;
+  const names = usePlayerLabels(game);
+  const suggestions = usePlayerSuggestions();
+  const [editedSide, setEditedSide] = useState<Side | null>(null);
+  const correction = getFlagCorrection(record);
+  const correctionKey = correction?.result === '1/2-1/2' ? 'changeToDraw' : 'changeToWin';
+  return (
+    <>
+      <ListCard>
+        {SIDES.map((side) => (
+          <PlayerRow key={side} game={game} side={side} onEditName={() => setEditedSide(side)} />
+        ))}
+        {board?.opening && <OpeningRow opening={board.opening} />}
+        {canAddMoves(game) && (
+          <ActionRow
+            icon={ListPlus}
+            title={t('result.addMoves')}
+            hint={t('result.addMovesHint')}
+            isDisabled={hasSaveFailed}
+            onPress={onAddMoves}
+          />
+        )}
+        {correction && (
+          <ActionRow
+            icon={Scale}
+            title={t(`result.${correctionKey}`)}
+            hint={t(`result.${correctionKey}Hint`, { name: names[correction.opponent] })}
+            onPress={() => onEdit({ result: correction.result })}
+          />
+        )}
+      </ListCard>
+      {editedSide !== null && (
+        <PlayerNamesSheet
+          names={getPlayerNames(game)}
+          suggestions={suggestions}
+          initialSide={editedSide}
+          onSave={({ white, black }) => {
+            onEdit({ whiteName: white, blackName: black });
+            setEditedSide(null);
+          }}
+          onClose={() => setEditedSide(null)}
+        />
+      )}
+    </>
+  );
+}
