@@ -4,6 +4,7 @@ import type { Database } from '../services/database';
 import type { Services } from '../services/services';
 import { migrateDatabase } from '../storage/migrations/migrateDatabase';
 import { createEntitlementStore, type EntitlementStore } from './entitlement/entitlementStore';
+import { cacheGameRecord } from './games/gameQueries';
 import type { LiveGameStore } from './live-game/liveGameStore';
 import { openLiveGameStore } from './live-game/openLiveGameStore';
 import { createQueryClient, invalidateArchiveQueries } from './queryClient';
@@ -38,7 +39,10 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
     database,
     getSettings: () => settingsStore.getState().settings,
     isPro: () => entitlementStore.getState().entitlement.pro,
-    onRecordsSaved: () => void invalidateArchiveQueries(queryClient),
+    onRecordsSaved(records) {
+      records.forEach((record) => cacheGameRecord(queryClient, record));
+      void invalidateArchiveQueries(queryClient);
+    },
   });
   return { services, database, queryClient, settingsStore, entitlementStore, liveGameStore };
 }

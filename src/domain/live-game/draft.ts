@@ -1,31 +1,14 @@
-import { type ClockState, createClockState } from '../clock/clockState';
+import { createClockState } from '../clock/clockState';
 import { replayMoves } from '../game/buildMoves';
 import type { Game } from '../game/game';
 import { applyGameAction } from './applyGameAction';
+import type { Draft, GameSnapshot } from './draftSchema';
 import { buildFinishedGame } from './finishedGame';
 import { isInProgress, type LiveGame } from './liveGame';
 
-/** A paused game. It holds no monotonic timestamp, because monotonic time resets on reboot. */
-export interface GameSnapshot
-  extends
-    Pick<LiveGame, 'id' | 'names' | 'note' | 'undoStack' | 'nearSide' | 'priorPoints'>,
-    Pick<
-      ClockState,
-      'control' | 'pressCount' | 'turnStartRemainingMs' | 'priorThinkMs' | 'events'
-    > {
-  startEpochMs: number;
-  sanMoves: readonly string[];
-}
-
-/** Everything that the process would lose if it died now. */
-export interface Draft {
-  snapshot: GameSnapshot | null;
-  /** Finished games that are not in the diary yet. */
-  unsavedGames: readonly Game[];
-}
-
 function createSnapshot(pausedGame: LiveGame): GameSnapshot {
   const { id, names, note, undoStack, nearSide, priorPoints, clock } = pausedGame;
+  const { control, pressCount, turnStartRemainingMs, priorThinkMs, events } = clock;
   return {
     id,
     names,
@@ -33,13 +16,9 @@ function createSnapshot(pausedGame: LiveGame): GameSnapshot {
     undoStack,
     nearSide,
     priorPoints,
-    control: clock.control,
-    pressCount: clock.pressCount,
-    turnStartRemainingMs: clock.turnStartRemainingMs,
-    priorThinkMs: clock.priorThinkMs,
-    events: clock.events,
     startEpochMs: clock.originMs + pausedGame.epochOffsetMs,
     sanMoves: pausedGame.moves.map((move) => move.san),
+    clock: { control, pressCount, turnStartRemainingMs, priorThinkMs, events },
   };
 }
 
@@ -66,29 +45,21 @@ export function createDraft(
 
 /** Returns the game of `snapshot`, paused at the monotonic `nowMs`. Throws on an illegal move. */
 export function restoreGame(snapshot: GameSnapshot, nowMs: number, nowEpochMs: number): LiveGame {
-  const { id, names, note, undoStack, nearSide, priorPoints, startEpochMs, events } = snapshot;
+  const { startEpochMs, sanMoves, clock, ...gameFields } = snapshot;
   // `ClockEvent.t` must not decrease, even when the wall clock was set back.
-  const elapsedMs = Math.max(nowEpochMs - startEpochMs, events.at(-1)?.t ?? 0);
+  const elapsedMs = Math.max(nowEpochMs - startEpochMs, clock.events.at(-1)?.t ?? 0);
   const lastEventAtMs = Math.round(nowMs);
   const originMs = lastEventAtMs - elapsedMs;
   return {
-    id,
-    names,
-    note,
-    undoStack,
-    nearSide,
-    priorPoints,
+    ...gameFields,
     clock: {
-      ...createClockState(snapshot.control),
+      ...createClockState(clock.control),
+      ...clock,
       status: 'paused',
-      pressCount: snapshot.pressCount,
-      turnStartRemainingMs: snapshot.turnStartRemainingMs,
-      priorThinkMs: snapshot.priorThinkMs,
-      events,
       originMs,
       lastEventAtMs,
     },
-    moves: replayMoves(snapshot.sanMoves),
+    moves: replayMoves(sanMoves),
     epochOffsetMs: startEpochMs - originMs,
     isPausedByCall: false,
     outcome: null,
