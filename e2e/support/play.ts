@@ -65,3 +65,11 @@ export async function endGame(page: Page, resultLabel: string, reasonLabel: stri
   await tapButton(page, resultLabel);
   await tapButton(page, reasonLabel);
 }
+
+/** Opens the clock for Ana and Ben from Home, with time moving only by `advanceTime`. */
+export async function openFrozenClock(page: Page, controlLabel: string) {
+  await callDevControl(page, 'freezeTime');
+  await callDevControl(page, 'updateSettings', { playerNames: { white: 'Ana', black: 'Ben' } });
+  await tapButton(page, controlLabel);
+  await page.getByTestId('touch-surface').waitFor();
+}

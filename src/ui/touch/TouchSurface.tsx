@@ -29,6 +29,8 @@ export function TouchSurface({ onTouchStart, style, children }: TouchSurfaceProp
       }
       onResponderMove={(event) => tracker.moveTouches(event.nativeEvent.changedTouches)}
       onResponderEnd={(event) => tracker.endTouches(event.nativeEvent.changedTouches)}
+      // Consuming the release keeps it from also pressing a sheet that it has just opened.
+      onResponderRelease={(event) => event.preventDefault()}
       onResponderTerminate={tracker.cancelTouches}
     >
       {children}

@@ -6,7 +6,7 @@ import {
   getRemainingDelayMs,
   getRemainingMs,
 } from '../../../domain/clock/clockState';
-import { formatDuration, SECOND_MS } from '../../../domain/clock/duration';
+import { SECOND_MS } from '../../../domain/clock/duration';
 import type { Budget } from '../../../domain/coaching/budget';
 import { getPaceTarget } from '../../../domain/coaching/paceTarget';
 import { formatNumberedMove } from '../../../domain/game/moveNotation';
@@ -17,6 +17,7 @@ import { formatSideNotation } from '../../../domain/time-control/notation';
 import { getInitialMs, getPeriodIndex } from '../../../domain/time-control/timeControl';
 import type { HalfState } from '../../../faces/shared/halfPalette';
 import { getPlayerLabel } from '../../../i18n/gameLabels';
+import { describePaceTarget } from '../../../reports/coachingDescriptions';
 
 export interface HalfContext {
   t: TFunction;
@@ -99,9 +100,7 @@ function getDelayText({ t, game: { clock }, nowMs }: HalfContext, side: Side): s
 
 function getPaceText({ t, game, paceBudgets }: HalfContext, side: Side): string | undefined {
   const target = getPaceTarget(game.clock, side, paceBudgets);
-  return target
-    ? t('play.pace', { time: formatDuration(target.remainingMs), moveNumber: target.byMove })
-    : undefined;
+  return target ? describePaceTarget(t, target) : undefined;
 }
 
 /** Returns what the half of `side` shows, as props of `ClockHalf`. */
