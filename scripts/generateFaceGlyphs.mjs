@@ -43,20 +43,28 @@ function getDigitOutlines(font) {
   const top = Math.max(...cells.map(({ glyph }) => glyph.path.bbox.maxY));
   const bottom = Math.min(...cells.map(({ glyph }) => glyph.path.bbox.minY));
   const scale = DIGIT_HEIGHT / (top - bottom);
-  const overhangs = cells.flatMap(({ glyph, width, offsetX }) => [
-    -(offsetX + glyph.path.bbox.minX),
-    offsetX + glyph.path.bbox.maxX - width,
-  ]);
+  // Slanted digits lean out of their cells. Shifting them makes the overhang equal on both sides.
+  const leftOverhang = Math.max(
+    0,
+    ...cells.map(({ glyph, offsetX }) => -(offsetX + glyph.path.bbox.minX)),
+  );
+  const rightOverhang = Math.max(
+    0,
+    ...cells.map(({ glyph, width, offsetX }) => offsetX + glyph.path.bbox.maxX - width),
+  );
+  const shiftX = (leftOverhang - rightOverhang) / 2;
   const glyphEntries = cells.map(({ character, glyph, width, offsetX }) => [
     character,
     {
       width: roundCoordinate(width * scale),
-      path: glyph.path.transform(scale, 0, 0, -scale, offsetX * scale, top * scale).toSVG(),
+      path: glyph.path
+        .transform(scale, 0, 0, -scale, (offsetX + shiftX) * scale, top * scale)
+        .toSVG(),
     },
   ]);
   return {
     baseline: roundCoordinate(Math.min(top * scale, DIGIT_HEIGHT)),
-    overhang: roundCoordinate(Math.max(0, ...overhangs) * scale),
+    overhang: roundCoordinate(((leftOverhang + rightOverhang) / 2) * scale),
     glyphs: Object.fromEntries(glyphEntries),
   };
 }

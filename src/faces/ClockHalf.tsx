@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatClockTime, getDisplayedMs } from '../domain/clock/clockDisplay';
-import { isolateText } from '../i18n/bidi';
 import { LeftToRight } from '../ui/primitives/LeftToRight';
 import type { GaugeProps, HeaderProps } from './clockFace';
 import { Canvas } from './shared/artwork/Canvas';
@@ -10,29 +9,17 @@ import { ClockDigits } from './shared/digits/ClockDigits';
 import { HalfContext, useHalf } from './shared/halfContext';
 import { HalfFooter } from './shared/labels/HalfFooter';
 import { HalfHeader } from './shared/labels/HalfHeader';
+import { getHalfNotes, type NoteSources } from './shared/labels/halfNotes';
 import { RowLabels } from './shared/labels/RowLabels';
 import { clampNumber } from './shared/layout/box';
 import { type HalfOptions, useHalfContextValue } from './shared/useHalfContextValue';
 
-export interface ClockHalfProps extends HalfOptions, HeaderProps {
+export interface ClockHalfProps extends HalfOptions, HeaderProps, NoteSources {
   remainingMs: number;
   /** The remaining share of the time. A value outside 0..1 is clamped. */
   gaugeFraction: number;
-  /** The time control, such as `3+2`. `periodText` replaces it. */
-  caption?: string;
-  /** An instruction or a status. It replaces `caption`, `periodText` and `paceText`. */
-  hint?: string;
-  delayText?: string;
-  periodText?: string;
-  paceText?: string;
   /** Shown in the `portrait` layout only. */
   opponent?: { name: string; remainingMs: number };
-}
-
-function getNote({ layout, hint, caption, periodText, paceText }: ClockHalfProps): string {
-  const controlText = periodText ?? (layout === 'compact' ? undefined : caption);
-  const parts = [controlText, paceText].filter((part) => part !== undefined);
-  return hint ?? parts.map((part) => isolateText(part, 'ltr')).join(' · ');
 }
 
 const HalfArtwork = memo(function HalfArtwork() {
@@ -57,10 +44,10 @@ const HalfGauge = memo(function HalfGauge(props: Pick<GaugeProps, 'displayedMs' 
  * labels it for screen readers. Each child is memoized, so a tick renders only what shows the time.
  */
 export function ClockHalf(props: ClockHalfProps) {
-  const { width, height, layout, side, name, moveText, delayText, remainingMs } = props;
+  const { width, height, layout, side, name, moveText, remainingMs } = props;
   const half = useHalfContextValue(props);
   const { footer } = half.regions;
-  const note = getNote(props);
+  const notes = getHalfNotes(props, half.geometry.shape);
   const opponent = layout === 'portrait' ? props.opponent : undefined;
   return (
     <HalfContext value={half}>
@@ -72,20 +59,13 @@ export function ClockHalf(props: ClockHalfProps) {
         />
         <ClockDigits text={formatClockTime(remainingMs)} />
         {footer === undefined ? (
-          <RowLabels
-            side={side}
-            name={name}
-            moveText={moveText}
-            note={note}
-            delayText={delayText}
-          />
+          <RowLabels side={side} name={name} moveText={moveText} {...notes} />
         ) : (
           <>
             <HalfHeader side={side} name={name} moveText={moveText} />
             <HalfFooter
               box={footer}
-              note={note}
-              delayText={delayText}
+              {...notes}
               opponentName={opponent?.name}
               opponentTimeText={opponent && formatClockTime(opponent.remainingMs)}
             />

@@ -61,7 +61,7 @@ export interface ClockFace {
   Gauge?: ComponentType<GaugeProps>;
   /** Replaces the solid digits with layers of `GlyphPaths`. */
   Digits?: ComponentType<DigitsProps>;
-  /** Replaces the line with the name and the move number when the board is closed. */
+  /** Replaces the line with the name and the move number where both fit on one line. */
   Header?: ComponentType<HeaderProps>;
   /** Replaces the dot that marks the player's color. */
   SideMarker?: ComponentType<{ side: Side }>;

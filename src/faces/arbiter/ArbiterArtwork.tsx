@@ -3,7 +3,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import type { HalfAppearance } from '../clockFace';
 import { Canvas } from '../shared/artwork/Canvas';
 import { LinearGradientPath } from '../shared/artwork/GradientPath';
-import { getBackdropPath, getRoundedPath } from '../shared/artwork/paths';
+import { getRectanglePath, getRoundedPath } from '../shared/artwork/paths';
 import { StripeFill } from '../shared/artwork/StripeFill';
 import { type Box, getCenter, insetBox, sliceBottom, trimBox } from '../shared/layout/box';
 import { getArbiterParts } from './arbiterLayout';
@@ -46,13 +46,15 @@ export function ArbiterArtwork({
   return (
     <>
       <Canvas box={geometry.bounds}>
-        <LinearGradientPath
-          path={getBackdropPath(geometry)}
-          stops={[
-            [0, CASE_COLOR],
-            [1, '#7C2231'],
-          ]}
-        />
+        {geometry.layout === 'portrait' && (
+          <LinearGradientPath
+            path={getRectanglePath(geometry.bounds)}
+            stops={[
+              [0, CASE_COLOR],
+              [1, '#7C2231'],
+            ]}
+          />
+        )}
         <Path d={getRoundedPath(bezel, 20)} fill="#1A1413" />
         <Path d={displayPath} fill={palette.surface} />
         <StripeFill path={displayPath} />

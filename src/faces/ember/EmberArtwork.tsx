@@ -4,7 +4,7 @@ import type { HalfAppearance } from '../clockFace';
 import { Canvas } from '../shared/artwork/Canvas';
 import { ClipGroup } from '../shared/artwork/ClipGroup';
 import { RadialGradientPath } from '../shared/artwork/GradientPath';
-import { getNoise } from '../shared/artwork/noise';
+import { getNoise, isClearOfLabels } from '../shared/artwork/noise';
 import {
   getBackdropPath,
   getPolygonPath,
@@ -13,10 +13,11 @@ import {
 } from '../shared/artwork/paths';
 import { StripeFill } from '../shared/artwork/StripeFill';
 import type { Box } from '../shared/layout/box';
+import type { HalfRegions } from '../shared/layout/halfRegions';
 
 const RIDGE_HEIGHT = 20;
 const RIDGE_POINT_SPACING = 29;
-const SPARKS_PER_LAYER = 16;
+const AREA_PER_SPARK = 7_500;
 const SPARK_OPACITIES = [0.3, 0.55, 0.85];
 
 /** Returns the coals that cover `bounds` below `glow`, with a jagged top edge inside `glow`. */
@@ -33,12 +34,13 @@ function getRidgePath(glow: Box, bounds: Box): string {
   ]);
 }
 
-function getSparksPath({ width, height }: Box, layerIndex: number): string {
-  return joinSubpaths(SPARKS_PER_LAYER, (layerSparkIndex) => {
-    const index = layerIndex * SPARKS_PER_LAYER + layerSparkIndex;
+function getSparksPath({ width, height }: Box, regions: HalfRegions, layerIndex: number): string {
+  return joinSubpaths((width * height) / AREA_PER_SPARK, (layerSparkIndex) => {
+    const index = layerSparkIndex * SPARK_OPACITIES.length + layerIndex;
+    const x = width * getNoise(index, 3);
     const y = height * (1 - 0.85 * getNoise(index, 4) ** 1.6);
     const length = 0.5 + 5 * getNoise(index, 5);
-    return `M${width * getNoise(index, 3)} ${y}l${length / 3} ${-length}`;
+    return isClearOfLabels({ x, y }, regions) ? `M${x} ${y}l${length / 3} ${-length}` : '';
   });
 }
 
@@ -69,7 +71,7 @@ export function EmberArtwork({ geometry, regions, palette, isHighlighted }: Half
         {sparkOpacities.map((opacity, index) => (
           <Path
             key={opacity}
-            d={getSparksPath(glow, index)}
+            d={getSparksPath(glow, regions, index)}
             stroke={palette.label}
             strokeOpacity={opacity}
             strokeWidth={1.8}

@@ -5,7 +5,7 @@ import type { Side } from '../../domain/game/side';
 import { useHalf } from '../shared/halfContext';
 import { SIDE_COLORS } from '../shared/labels/PlayerLabel';
 
-const SPRITE = { columnCount: 10, rowCount: 12, pixelSize: 2.4 };
+const SPRITE = { columnCount: 10, rowCount: 12, pixelSize: 2 };
 const OUTLINE_PATH = 'M3 0h4v1h1v4h-1v3h1v1h1v1h1v2h-10v-2h1v-1h1v-1h1v-3h-1v-4h1Z';
 const BODY_PATH = 'M4 1h2v1h1v2h-1v5h1v1h1v1h-6v-1h1v-1h1v-5h-1v-2h1Z';
 

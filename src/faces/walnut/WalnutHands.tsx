@@ -11,8 +11,8 @@ export function WalnutHands({ box, displayedMs }: GaugeProps) {
   const { hourHand, minuteHand, secondHand, flag } = getDialAngles(displayedMs);
   return (
     <G transform={getDialTransform(box)} strokeLinecap="round">
-      <G transform={`translate(-26 -114) rotate(${-flag})`}>
-        <Path d="M-2 -2H2L9 9L0 29L-5 9Z" fill={FLAG_COLOR} />
+      <G transform={`translate(-25 -116) rotate(${-flag})`}>
+        <Path d="M-2 0H2V30L-11 13Z" fill={FLAG_COLOR} />
         <Circle r={2.2} fill={DIAL_INK_COLOR} />
       </G>
       <Path

@@ -12,7 +12,7 @@ import { FOOTER_HEIGHT, type HalfRegions, HEADER_HEIGHT } from '../shared/layout
 
 /** The dial is drawn around the origin with this outer radius, then scaled into its box. */
 export const DIAL_RADIUS = 134;
-const PLATE = { maxWidth: 196, height: 64, dialOverlap: 8 };
+const PLATE = { maxWidth: 196, height: 62, dialGap: 7 };
 const SHORT_FOOTER_HEIGHT = 38;
 
 interface WalnutParts {
@@ -39,9 +39,9 @@ function getRowParts(frame: Box): WalnutParts {
   };
 }
 
-/** Centers the dial, and the plate that overlaps its rim, in `area`. */
+/** Centers the dial, with the plate under it, in `area`. */
 function stackDialOnPlate(area: Box, maxDiameter: number): Pick<WalnutParts, 'dial' | 'plate'> {
-  const plateExtent = PLATE.height - PLATE.dialOverlap;
+  const plateExtent = PLATE.height + PLATE.dialGap;
   const diameter = Math.min(maxDiameter, area.height - plateExtent);
   const stack = getCenteredBox(area, diameter, diameter + plateExtent);
   const plateWidth = Math.min(PLATE.maxWidth, area.width);
@@ -63,7 +63,7 @@ export function getWalnutParts({ frame, shape, layout }: HalfGeometry): WalnutPa
       footer: sliceBottom(content, SHORT_FOOTER_HEIGHT),
       ...stackDialOnPlate(
         trimBox(content, { top: 4, bottom: SHORT_FOOTER_HEIGHT }),
-        content.width * 0.74,
+        content.width * 0.7,
       ),
     };
   }

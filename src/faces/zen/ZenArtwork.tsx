@@ -8,7 +8,7 @@ import { StripeFill } from '../shared/artwork/StripeFill';
 import { type Box, getCenter, insetBox } from '../shared/layout/box';
 
 const BRISTLE_COUNT = 22;
-const SEAL = { size: 30, margin: 22, color: '#C23B25' };
+const SEAL = { size: 30, margin: 22, color: '#C23B25', paperColor: '#FBF8F0' };
 
 /** Returns the share of the whole stroke that a bristle draws. The middle ones draw the most. */
 function getBristleLength(index: number): number {
@@ -39,13 +39,19 @@ function Seal({ panel }: { panel: Box }) {
     <G
       transform={`translate(${panel.x + panel.width - offset} ${panel.y + panel.height - offset})`}
     >
-      <Rect width={SEAL.size} height={SEAL.size} rx={5} fill={SEAL.color} />
+      <Rect
+        width={SEAL.size}
+        height={SEAL.size}
+        rx={5}
+        fill={SEAL.color}
+        stroke={SEAL.paperColor}
+      />
       <Circle
         cx={SEAL.size / 2}
         cy={SEAL.size / 2}
         r={7.5}
         fill="none"
-        stroke="#FBF8F0"
+        stroke={SEAL.paperColor}
         strokeWidth={2}
       />
     </G>

@@ -1,5 +1,13 @@
+import { containsPoint, type Point } from '../layout/box';
+import type { HalfRegions } from '../layout/halfRegions';
+
 /** Returns a repeatable pseudo-random number in 0..1. Each `channel` is an independent sequence. */
 export function getNoise(index: number, channel: number): number {
   const value = Math.sin((index + 1) * 12.9898 + channel * 78.233) * 43758.5453;
   return value - Math.floor(value);
+}
+
+/** A star or a spark among the labels would look like punctuation. */
+export function isClearOfLabels(point: Point, { header, footer = header }: HalfRegions): boolean {
+  return !containsPoint(header, point) && !containsPoint(footer, point);
 }

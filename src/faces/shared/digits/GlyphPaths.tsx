@@ -15,7 +15,7 @@ export function GlyphPaths({ text, ...groupProps }: GProps & { text: string }) {
   return (
     <G {...groupProps}>
       {glyphs.map(({ path, x, y, scale }, index) => (
-        <Path key={index} d={path} transform={`translate(${x} ${y}) scale(${scale})`} />
+        <Path key={index} d={path} transform={[scale, 0, 0, scale, x, y]} />
       ))}
     </G>
   );

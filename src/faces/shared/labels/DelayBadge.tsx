@@ -10,7 +10,7 @@ export function DelayBadge({ text }: { text: string }) {
     <View
       style={{
         paddingHorizontal: 9 * scale,
-        paddingVertical: 3 * scale,
+        paddingVertical: 2 * scale,
         borderRadius: face.control.isSquare ? 0 : 10 * scale,
         backgroundColor: palette.label,
       }}

@@ -7,7 +7,7 @@ import { canDrawText, type LabelStyle } from './labelStyle';
 
 const DEFAULT_FONT_SIZE = 16;
 const MIN_LINE_HEIGHT_RATIO = 1.3;
-const SIZE_FACTORS = { name: 1.12, regular: 1, small: 0.86, tiny: 0.7 };
+const SIZE_FACTORS = { name: 1.12, regular: 1, small: 0.9, tiny: 0.72 };
 
 interface FaceTextProps {
   children: string;
@@ -45,7 +45,7 @@ export function FaceText({
   const scale = geometry.scale * SIZE_FACTORS[variant];
   const faceFontStyle = isFontLoaded ? getFaceFontStyle(face.labelStyle, children, scale) : null;
   const uiFontStyle = {
-    ...getTextStyle(variant === 'regular' ? 'bodyMedium' : 'bodyStrong', usesSystemFont),
+    ...getTextStyle(variant === 'name' ? 'bodyStrong' : 'bodyMedium', usesSystemFont),
     fontSize: DEFAULT_FONT_SIZE * scale,
     lineHeight: DEFAULT_FONT_SIZE * MIN_LINE_HEIGHT_RATIO * scale,
   };
@@ -67,7 +67,7 @@ export function FaceText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, includeFontPadding: false },
+  text: { maxWidth: '100%', flexShrink: 1, includeFontPadding: false },
   uppercase: { textTransform: 'uppercase' },
   centered: { textAlign: 'center' },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { HeaderProps } from '../../clockFace';
 import { useHalf } from '../halfContext';
 import { FaceText } from './FaceText';
-import { LabelGroup, LabelLine, LabelRegion } from './LabelLayout';
+import { isNarrowRegion, LabelGroup, LabelLine, LabelRegion } from './LabelLayout';
 import { PlayerLabel } from './PlayerLabel';
 
 /** The name and the move number as one phrase. Only the name is truncated. */
@@ -23,6 +23,18 @@ export function InlineHeader({ side, name, moveText }: HeaderProps) {
   );
 }
 
+/** The name above the move number. */
+export function HeaderLines({ side, name, moveText }: HeaderProps) {
+  return (
+    <>
+      <LabelLine>
+        <PlayerLabel side={side} name={name} />
+      </LabelLine>
+      {moveText !== undefined && <FaceText variant="small">{moveText}</FaceText>}
+    </>
+  );
+}
+
 function SpreadHeader({ side, name, moveText }: HeaderProps) {
   return (
     <>
@@ -37,20 +49,17 @@ function SpreadHeader({ side, name, moveText }: HeaderProps) {
 }
 
 export const HalfHeader = memo(function HalfHeader({ side, name, moveText }: HeaderProps) {
-  const { face, geometry, regions } = useHalf();
+  const { face, regions } = useHalf();
   const { isCentered = false } = face.labelStyle;
   const { Header = isCentered ? InlineHeader : SpreadHeader } = face;
   return (
     <LabelRegion box={regions.header} justifyContent={isCentered ? 'center' : 'space-between'}>
-      {geometry.shape === 'full' ? (
-        <Header side={side} name={name} moveText={moveText} />
-      ) : (
+      {isNarrowRegion(regions.header) ? (
         <LabelGroup isCentered={isCentered}>
-          <LabelLine>
-            <PlayerLabel side={side} name={name} />
-          </LabelLine>
-          {moveText !== undefined && <FaceText variant="small">{moveText}</FaceText>}
+          <HeaderLines side={side} name={name} moveText={moveText} />
         </LabelGroup>
+      ) : (
+        <Header side={side} name={name} moveText={moveText} />
       )}
     </LabelRegion>
   );

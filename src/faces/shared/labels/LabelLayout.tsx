@@ -6,6 +6,14 @@ import type { Box } from '../layout/box';
 
 const LABEL_GAP = 7;
 const GROUP_GAP = 14;
+const MIN_WIDE_REGION_WIDTH = 250;
+/** A phone truncates text that is taller than its parent, so a region extends beyond its box. */
+const OVERFLOW_HEIGHT = 30;
+
+/** Returns whether `box` is too narrow for two labels side by side. */
+export function isNarrowRegion(box: Box): boolean {
+  return box.width < MIN_WIDE_REGION_WIDTH;
+}
 
 interface LabelRegionProps {
   box: Box;
@@ -13,14 +21,14 @@ interface LabelRegionProps {
   children: ReactNode;
 }
 
-/** A row of label groups over `box`. It grows downward rather than clip a tall script. */
+/** A row of label groups, centered vertically on `box`. */
 export function LabelRegion({ box, justifyContent, children }: LabelRegionProps) {
   const { scale } = useHalf().geometry;
   const position = {
     start: box.x * scale,
-    top: box.y * scale,
+    top: (box.y - OVERFLOW_HEIGHT) * scale,
     width: box.width * scale,
-    minHeight: box.height * scale,
+    height: (box.height + 2 * OVERFLOW_HEIGHT) * scale,
   };
   return (
     <View style={[styles.region, position, { justifyContent, gap: GROUP_GAP * scale }]}>

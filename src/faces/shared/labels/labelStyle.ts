@@ -14,7 +14,7 @@ export interface LabelStyle {
   fontSize?: number;
   letterSpacing?: number;
   isUppercase?: boolean;
-  /** Centers each line of labels instead of spreading it to the edges. */
+  /** Centers the header instead of spreading it to the edges. */
   isCentered?: boolean;
 }
 

@@ -67,3 +67,7 @@ export function getEllipsePoint(box: Box, degrees: number): Point {
     y: center.y - (Math.cos(radians) * box.height) / 2,
   };
 }
+
+export function containsPoint(box: Box, { x, y }: Point): boolean {
+  return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+}

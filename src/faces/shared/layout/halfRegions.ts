@@ -26,7 +26,7 @@ function splitRow(content: Box, gaugeHeight: number): HalfRegions {
   const timeBox = insetBox(
     trimBox(content, { left: labelWidth + REGION_GAP }),
     0,
-    content.height * 0.08,
+    content.height * 0.11,
   );
   const header = { ...content, width: labelWidth };
   if (gaugeHeight === 0) {
@@ -44,7 +44,7 @@ function splitColumn(content: Box, gaugeHeight: number): HalfRegions {
     return { header, footer, digits: insetBox(timeBox, 4, REGION_GAP) };
   }
   const gauge = sliceBottom(timeBox, gaugeHeight);
-  const digits = insetBox(trimBox(timeBox, { bottom: gaugeHeight }), 0, REGION_GAP);
+  const digits = insetBox(trimBox(timeBox, { bottom: gaugeHeight + REGION_GAP }), 0, REGION_GAP);
   return { header, footer, gauge, digits };
 }
 
