@@ -1,12 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { DiaryFilter } from '../../domain/diary/diaryFilter';
-import {
-  type DiaryCursor,
-  getDiaryPage,
-  listDiaryGameIds,
-  listPlayedControls,
-} from '../../storage/games/diaryRepository';
+import { listDiaryGameIds, listPlayedControls } from '../../storage/games/diaryRepository';
+import { type DiaryCursor, getDiaryPage } from '../../storage/games/getDiaryPage';
 import { ARCHIVE_QUERY_KEY } from '../queryClient';
 import { useAppRuntime } from '../useAppRuntime';
 

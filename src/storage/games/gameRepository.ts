@@ -32,18 +32,6 @@ export async function getGame(executor: SqlExecutor, gameId: string): Promise<Ga
   return row ? parseGameRecord(row) : null;
 }
 
-/** Returns the games whose moves equal `sanMoves`, by an index lookup. */
-export async function findGamesWithMoves(
-  executor: SqlExecutor,
-  sanMoves: readonly string[],
-): Promise<GameRecord[]> {
-  const rows = await executor.queryRows<GameRow & GameContentRow>(
-    `${SELECT_RECORDS} WHERE san_moves = ?`,
-    [sanMoves.join(' ')],
-  );
-  return rows.map(parseGameRecord);
-}
-
 /** Returns the list items of `gameIds`, newest first. Unknown ids are ignored. */
 export async function getGameListItems(
   executor: SqlExecutor,

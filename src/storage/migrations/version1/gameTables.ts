@@ -31,8 +31,6 @@ CREATE TABLE game_contents (
   events_json TEXT NOT NULL
 ) STRICT;
 
-CREATE INDEX game_contents_by_moves ON game_contents (san_moves);
-
 CREATE TABLE diary_entries (
   term TEXT NOT NULL,
   player_key TEXT NOT NULL,
