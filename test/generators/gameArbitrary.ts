@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { applyClockAction } from '../../src/domain/clock/applyClockAction';
 import { createClockState } from '../../src/domain/clock/clockState';

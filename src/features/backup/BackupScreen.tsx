@@ -9,6 +9,7 @@ import { AppText } from '../../ui/primitives/AppText';
 import { ListCard } from '../../ui/primitives/Card';
 import { Icon } from '../../ui/primitives/Icon';
 import { ListRow } from '../../ui/primitives/ListRow';
+import { TaskProgress } from '../../ui/primitives/TaskProgress';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { Sheet } from '../../ui/sheets/Sheet';
@@ -16,7 +17,6 @@ import { SPACING } from '../../ui/theme/tokens';
 import { ExportCard } from './ExportCard';
 import { ImportNotice } from './ImportNotice';
 import { PreviewSheet } from './PreviewSheet';
-import { TaskProgress } from './TaskProgress';
 
 export function BackupScreen() {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { AppText } from '../../ui/primitives/AppText';
 import { Button } from '../../ui/primitives/Button';
 import { Card } from '../../ui/primitives/Card';
 import { Notice } from '../../ui/primitives/Notice';
+import { TaskProgress } from '../../ui/primitives/TaskProgress';
 import { SPACING } from '../../ui/theme/tokens';
-import { TaskProgress } from './TaskProgress';
 
 export function ExportCard({
   progress,

@@ -5,7 +5,7 @@ import type { ReportProgress } from '../../domain/backup/backup';
 import { exportArchive } from '../../storage/backup/exportArchive';
 import { useUpdateSettings } from '../settings/useSettings';
 import { useAppRuntime } from '../useAppRuntime';
-import { useProgressTask } from './useProgressTask';
+import { useProgressTask } from '../useProgressTask';
 
 export function useBackupExport() {
   const { database, services } = useAppRuntime();

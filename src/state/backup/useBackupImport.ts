@@ -9,7 +9,7 @@ import {
 import { previewBackup } from '../../storage/backup/previewBackup';
 import { restoreBackup } from '../../storage/backup/restoreBackup';
 import { useAppRuntime } from '../useAppRuntime';
-import { useProgressTask } from './useProgressTask';
+import { useProgressTask } from '../useProgressTask';
 
 export type ImportState =
   | { status: 'idle' }

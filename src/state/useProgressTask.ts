@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { ReportProgress } from '../../domain/backup/backup';
-import { createYieldPoint } from '../createYieldPoint';
-import { useServices } from '../useAppRuntime';
+import type { ReportProgress } from '../domain/backup/backup';
+import { createYieldPoint } from './createYieldPoint';
+import { useServices } from './useAppRuntime';
 
 class TaskCanceledError extends Error {}
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import { AppText } from '../../ui/primitives/AppText';
-import { Button } from '../../ui/primitives/Button';
-import { ProgressBar } from '../../ui/primitives/ProgressBar';
-import { SPACING } from '../../ui/theme/tokens';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
 
 interface TaskProgressProps {
   label: string;
