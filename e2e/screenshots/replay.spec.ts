@@ -37,6 +37,7 @@ test('Add moves', async ({ page }) => {
   await captureScreen(page, 'add-moves-entering');
 
   await openGame(page, buildGame({ thinkTimesMs: [0, 2_000, 3_000] }), '/add-moves');
+  await page.getByText('Move 1 of 2').waitFor();
   await enterMoves(page, ['f3', 'e5', 'g4']);
   await captureState(page, 'add-moves-complete');
   await enterMoves(page, ['Qh4#'], ['f3', 'e5', 'g4']);

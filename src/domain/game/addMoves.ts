@@ -1,7 +1,7 @@
 import { getPressEvents } from '../clock/clockEvent';
 import { type MoveInput, playMove } from './boardRules';
 import type { BoardMove } from './buildMoves';
-import { type Game, getWinner } from './game';
+import { type Game, type GameOutcome, getWinner } from './game';
 import { type GameRecord, summarizeBoard } from './gameRecord';
 import { getPlySide } from './side';
 
@@ -44,4 +44,20 @@ export function replaceMoves(game: Game, moves: readonly BoardMove[]): GameRecor
     game: { ...game, sanMoves: moves.map((move) => move.san) },
     board: summarizeBoard(moves),
   };
+}
+
+export type RecordingStatus = 'movesMissing' | 'mateMissing' | 'outcomeDiffers' | 'complete';
+
+/** `boardOutcome` is the outcome that the last move of `game` forces, if any. */
+export function getRecordingStatus(game: Game, boardOutcome: GameOutcome | null): RecordingStatus {
+  if (boardOutcome !== null) {
+    const { result, termination } = boardOutcome;
+    return result === game.result && termination === game.termination
+      ? 'complete'
+      : 'outcomeDiffers';
+  }
+  if (countMissingMoves(game) > 0) {
+    return 'movesMissing';
+  }
+  return canAddMoves(game) ? 'mateMissing' : 'complete';
 }

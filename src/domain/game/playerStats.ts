@@ -1,3 +1,4 @@
+import { getPressEvents } from '../clock/clockEvent';
 import type { Side } from './side';
 import {
   buildTimeline,
@@ -39,11 +40,13 @@ export function getPlayerStats(game: TimedGame, side: Side): PlayerStats {
   const finishedMs = sumThinkMs(timedEntries);
   const unfinishedTurn = findUnfinishedTurn(game.events);
   const unfinishedMs = unfinishedTurn?.side === side ? unfinishedTurn.thinkMs : null;
+  const lacksThinkTimes =
+    !hasTimedMove && getPressEvents(game.events).some((press) => press.thinkMs === null);
   return {
     moves: entries.length,
     avgMoveMs: hasTimedMove ? Math.round(finishedMs / timedEntries.length) : null,
     longestMs: timedEntries[0]?.thinkMs ?? null,
-    usedMs: hasTimedMove ? finishedMs + (unfinishedMs ?? 0) : unfinishedMs,
+    usedMs: lacksThinkTimes ? null : finishedMs + (unfinishedMs ?? 0),
     remainingMs: getFinalClockMs(game, side),
   };
 }

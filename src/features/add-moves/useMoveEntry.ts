@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { addMove, replaceMoves } from '../../domain/game/addMoves';
+import { addMove, getRecordingStatus, replaceMoves } from '../../domain/game/addMoves';
 import { getBoardOutcome, type MoveInput } from '../../domain/game/boardRules';
 import { type BoardMove, replayMoves } from '../../domain/game/buildMoves';
 import type { Game } from '../../domain/game/game';
@@ -41,6 +41,7 @@ export function useMoveEntry(savedGame: Game) {
     moves,
     /** Set when the last move ends the game. It may differ from the saved outcome. */
     boardOutcome,
+    status: getRecordingStatus(game, boardOutcome),
     /** True after a legal move that has no press and does not end the game. */
     wasMoveRejected,
     hasSaveFailed,

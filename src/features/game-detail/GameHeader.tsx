@@ -15,6 +15,7 @@ import { AppText } from '../../ui/primitives/AppText';
 import { LeftToRight } from '../../ui/primitives/LeftToRight';
 import { SPACING } from '../../ui/theme/tokens';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
 const MAX_THUMBNAIL_SIZE = 144;
 const THUMBNAIL_WIDTH_RATIO = 0.29;
 
@@ -51,12 +52,15 @@ export function GameHeader({ record, names, verdicts, hasLockedVerdict }: GameHe
       <GameThumbnail thumbnail={thumbnail} size={thumbnailSize} />
       <View style={styles.texts}>
         <LeftToRight style={styles.title}>
-          <AppText role="heading" variant="title" numberOfLines={3}>
+          <AppText
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'title'}
+          >
             {title}
           </AppText>
         </LeftToRight>
         {details.map((detail) => (
-          <AppText key={detail} variant="label" color="textMuted" numberOfLines={3}>
+          <AppText key={detail} variant="caption" color="textMuted" numberOfLines={3}>
             {detail}
           </AppText>
         ))}
@@ -75,8 +79,8 @@ export function GameHeader({ record, names, verdicts, hasLockedVerdict }: GameHe
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  texts: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
+  texts: { flex: 1, alignSelf: 'center' },
   title: { maxWidth: '100%', alignSelf: 'flex-start', marginBottom: SPACING.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.sm },
 });

@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: SPACING.xs,
   },
 });

@@ -1,9 +1,7 @@
-import { scaleLinear, scalePow } from 'd3-scale';
+import { scaleLinear } from 'd3-scale';
 
-import { SECOND_MS } from '../../domain/clock/duration';
-import { sortByThinkTime } from '../../domain/game/playerStats';
 import { type BySide, mapSides, type Side, SIDES } from '../../domain/game/side';
-import { hasThinkTime, type TimelineEntry } from '../../domain/game/timeline';
+import type { TimelineEntry } from '../../domain/game/timeline';
 import {
   buildGridLines,
   buildMoveLabels,
@@ -11,83 +9,15 @@ import {
   buildTimeLabels,
   createMoveScale,
   getPlotArea,
-  type PlotArea,
   ROUND_DURATIONS_MS,
   type TimeTick,
 } from './chartAxes';
-import { type ChartDrawing, roundCoordinate, SIDE_COLOR_NAMES } from './chartDrawing';
+import type { ChartDrawing } from './chartDrawing';
+import { buildBars, createThinkScale, getBarEndY, type ThinkScale } from './moveTimeBars';
 
 export const MOVE_TIME_CHART_HEIGHT = 170;
-/** Above this ratio of the longest think to the median, a linear axis would flatten most bars. */
-const MAX_LINEAR_RATIO = 20;
 const MIN_TICK_SPACING = 20;
-const BAR = { maxWidth: 14, widthRatio: 0.7, minLength: 1.5, maxRadius: 3, baselineGap: 1 };
-/** White's bars point up from the baseline and Black's point down. */
-const Y_DIRECTIONS = { white: -1, black: 1 };
-
-interface ThinkScale {
-  baselineY: number;
-  maxMs: BySide<number>;
-  getLength: (thinkMs: number) => number;
-}
-
-/** Both sides share one scale. The baseline divides the height by their longest thinks. */
-function createThinkScale(timeline: readonly TimelineEntry[], plot: PlotArea): ThinkScale {
-  const entries = sortByThinkTime(timeline);
-  const longestMs = Math.max(SECOND_MS, entries[0]?.thinkMs ?? 0);
-  const medianMs = entries[Math.floor(entries.length / 2)]?.thinkMs ?? longestMs;
-  const exponent = longestMs > MAX_LINEAR_RATIO * medianMs ? 0.5 : 1;
-  const getShare = scalePow([0, longestMs], [0, 1]).exponent(exponent);
-  const maxMs = mapSides((side) =>
-    Math.max(getShare.invert(0.25), entries.find((entry) => entry.side === side)?.thinkMs ?? 0),
-  );
-  const availableLength = plot.bottom - plot.top - 2 * BAR.baselineGap;
-  const fullLength = availableLength / (getShare(maxMs.white) + getShare(maxMs.black));
-  const getLength = (thinkMs: number) => fullLength * getShare(thinkMs);
-  const baselineY = Math.round(plot.top + BAR.baselineGap + getLength(maxMs.white));
-  return { baselineY, maxMs, getLength };
-}
-
-function getBarEndY({ baselineY }: ThinkScale, side: Side, length: number): number {
-  return roundCoordinate(baselineY + Y_DIRECTIONS[side] * (BAR.baselineGap + length));
-}
-
-/** Returns a bar from `startY` to `endY` whose far corners are rounded. */
-function buildBarPath(centerX: number, width: number, startY: number, endY: number): string {
-  const left = roundCoordinate(centerX - width / 2);
-  const radius = roundCoordinate(Math.min(BAR.maxRadius, width / 2, Math.abs(endY - startY)));
-  const cornerY = Math.sign(endY - startY) * radius;
-  return [
-    `M${left} ${startY}V${roundCoordinate(endY - cornerY)}q0 ${cornerY} ${radius} ${cornerY}`,
-    `h${roundCoordinate(width - 2 * radius)}q${radius} 0 ${radius} ${-cornerY}V${startY}z`,
-  ].join('');
-}
-
-function buildBars(
-  timeline: readonly TimelineEntry[],
-  getX: (moveNumber: number) => number,
-  scale: ThinkScale,
-): Pick<ChartDrawing, 'shapes' | 'targets'> {
-  const width = Math.min(BAR.maxWidth, BAR.widthRatio * (getX(1) - getX(0)));
-  const bars = timeline.filter(hasThinkTime).map(({ ply, side, moveNumber, thinkMs }) => {
-    const x = getX(moveNumber);
-    const y = getBarEndY(scale, side, 0);
-    const endY = getBarEndY(scale, side, Math.max(BAR.minLength, scale.getLength(thinkMs)));
-    return { ply, side, x, y, path: buildBarPath(x, width, y, endY) };
-  });
-  return {
-    shapes: SIDES.map((side) => ({
-      path: bars.map((bar) => (bar.side === side ? bar.path : '')).join(''),
-      fill: SIDE_COLOR_NAMES[side],
-    })),
-    targets: bars.map(({ ply, x, y, path }) => ({
-      ply,
-      x,
-      y,
-      highlight: [{ path, fill: 'accent' }],
-    })),
-  };
-}
+const NAME_OFFSET = 8;
 
 /** Lists round durations from the longest down, leaving out those too near the previous one. */
 function listTicks(scale: ThinkScale, side: Side, formatTime: (ms: number) => string): TimeTick[] {
@@ -122,7 +52,7 @@ export function buildMoveTimeChart(options: MoveTimeChartOptions): ChartDrawing 
   const plot = getPlotArea(size, tickTexts, names);
   const moveCount = timeline.at(-1)?.moveNumber ?? 0;
   const bars = buildBars(timeline, createMoveScale(plot, moveCount), scale);
-  const nameY = mapSides((side) => getBarEndY(scale, side, 8));
+  const nameY = mapSides((side) => getBarEndY(scale, side, NAME_OFFSET));
   return {
     ...size,
     shapes: [buildGridLines(plot, [...ticks, { y: scale.baselineY }]), ...bars.shapes],

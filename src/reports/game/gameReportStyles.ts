@@ -27,7 +27,7 @@ g.selected { display: inline; }
 .stats tr > :nth-child(2) { text-align: center; }
 .stats tr > :last-child { text-align: end; }
 .tiles { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 8px; }
-.tiles button { display: flex; flex-wrap: wrap; align-content: flex-start; justify-content: space-between; column-gap: 4px; }
+.tiles button { display: flex; flex-wrap: wrap; align-content: flex-start; column-gap: 6px; }
 .tiles .board { margin-bottom: 4px; }
 .tiles .plain { flex-flow: column; align-items: center; justify-content: center; padding: 12px 4px; border-radius: 12px; background: var(--background); }
 .tiles bdi, .tiles .muted { font-size: 13px; }

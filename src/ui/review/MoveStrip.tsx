@@ -13,16 +13,21 @@ import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN } from '../theme/tokens';
 import { getMaxFontScale } from '../theme/typography';
 import { useLayoutSize } from '../useLayoutSize';
 
-const CELL_WIDTH = 84;
+const CELL_WIDTH = 92;
 
-interface MoveCellProps {
-  entry: TimelineEntry;
+/** The entry is spread into primitive props, so that a rebuilt timeline re-renders no cell. */
+interface MoveCellProps extends TimelineEntry {
   width: number;
   isSelected: boolean;
   onSelectPly: ((ply: number) => void) | undefined;
 }
 
-const MoveCell = memo(function MoveCell({ entry, width, isSelected, onSelectPly }: MoveCellProps) {
+const MoveCell = memo(function MoveCell({
+  width,
+  isSelected,
+  onSelectPly,
+  ...entry
+}: MoveCellProps) {
   const context = useTextContext();
   const { colors } = useTheme();
   return (
@@ -34,7 +39,7 @@ const MoveCell = memo(function MoveCell({ entry, width, isSelected, onSelectPly 
       style={[styles.cell, { width }, isSelected && { backgroundColor: colors.text }]}
     >
       <AppText variant="captionStrong" color={isSelected ? 'background' : 'text'} numberOfLines={1}>
-        {entry.side === 'white' ? describeMove(context, entry) : entry.san}
+        {entry.side === 'white' || isSelected ? describeMove(context, entry) : entry.san}
       </AppText>
       {entry.thinkMs !== null && (
         <AppText variant="axis" color={isSelected ? 'background' : 'textMuted'} numberOfLines={1}>
@@ -79,7 +84,7 @@ export function MoveStrip({ entries, selectedPly, onSelectPly }: MoveStripProps)
         {entries.map((entry) => (
           <MoveCell
             key={entry.ply}
-            entry={entry}
+            {...entry}
             width={cellWidth}
             isSelected={entry.ply === selectedPly}
             onSelectPly={onSelectPly}
