@@ -1,30 +1,23 @@
 import type { GameRecord } from '../../src/domain/game/gameRecord';
+import type { TimeControl } from '../../src/domain/time-control/timeControl';
 import type { Database } from '../../src/services/database';
 import type { ImportContext } from '../../src/state/pgn/importContext';
 import { importGames, type ImportReport } from '../../src/state/pgn/importGames';
 import { previewImport } from '../../src/state/pgn/previewImport';
 import { readGameBatches } from '../../src/storage/games/gameRepository';
 
-export function createImportContext(
-  database: Database,
-  signal = new AbortController().signal,
-): ImportContext {
-  return {
-    database,
-    signal,
-    timeSource: { getMonotonicMs: () => performance.now() },
-    createId: () => crypto.randomUUID(),
-  };
+export function createImportContext(database: Database): ImportContext {
+  return { database, createId: () => crypto.randomUUID(), reportProgress: () => Promise.resolve() };
 }
 
 /** Runs the preview and the import, as the screen does. */
 export async function importPgnText(
   database: Database,
   text: string,
-  options?: Parameters<typeof importGames>[2],
+  fallbackControl: TimeControl | null = null,
 ): Promise<ImportReport> {
   const context = createImportContext(database);
-  return importGames(context, await previewImport(context, text), options);
+  return importGames(context, await previewImport(context, text), fallbackControl);
 }
 
 /** Returns the saved games in insertion order. */

@@ -1,6 +1,7 @@
 import { DEFAULT_POSITION } from 'chess.js';
 
 import { getPositionKey } from '../game/fen';
+import { formatNumberedMove } from '../game/moveNotation';
 import { getMoveNumber, getPlySide } from '../game/side';
 import { MAX_PLY_COUNT } from './importLimits';
 import type { PgnGame } from './pgnGame';
@@ -31,7 +32,7 @@ export interface SkippedGame extends GameReference {
 
 interface Truncation {
   reason: 'illegalMove' | 'unclosedBracket';
-  /** The illegal move, or the last move before the bracket, such as `41... Ke5`. */
+  /** The illegal move, or the last move before the bracket, such as `41… Ke5`. */
   move: string;
 }
 
@@ -53,8 +54,11 @@ export function findSkipReason({ tags, sanMoves }: PgnGame): SkipReason | null {
 }
 
 function formatPly(sanMoves: readonly string[], plyIndex: number): string {
-  const dots = getPlySide(plyIndex) === 'white' ? '.' : '...';
-  return `${getMoveNumber(plyIndex)}${dots} ${sanMoves[plyIndex] ?? ''}`;
+  return formatNumberedMove(
+    getPlySide(plyIndex),
+    getMoveNumber(plyIndex),
+    sanMoves[plyIndex] ?? '',
+  );
 }
 
 export function findTruncation(

@@ -5,7 +5,7 @@ import { replayLegalPrefix } from '../../domain/pgn/replayLegalPrefix';
 import type { TimeControl } from '../../domain/time-control/timeControl';
 import type { SqlExecutor } from '../../services/database';
 import { saveGame } from '../../storage/games/gameRepository';
-import { createAbortableYieldPoint, type ImportContext } from './importContext';
+import type { ImportContext } from './importContext';
 import type { ImportPreview } from './previewImport';
 
 export interface ImportReport {
@@ -14,11 +14,6 @@ export interface ImportReport {
   unknownControlCount: number;
   truncatedGames: TruncatedGame[];
   skippedGames: SkippedGame[];
-}
-
-interface ImportOptions {
-  fallbackControl?: TimeControl | null;
-  onProgress?: (processedCount: number) => void;
 }
 
 export function createEmptyReport({ skippedGames }: ImportPreview): ImportReport {
@@ -30,13 +25,12 @@ export function createEmptyReport({ skippedGames }: ImportPreview): ImportReport
   };
 }
 
-/** Saves the new games of `preview` in one transaction, so a failure or an abort saves none. */
+/** Saves the new games of `preview` in one transaction, so a failure or a cancellation saves none. */
 export async function importGames(
   context: ImportContext,
   preview: ImportPreview,
-  { fallbackControl = null, onProgress }: ImportOptions = {},
+  fallbackControl: TimeControl | null,
 ): Promise<ImportReport> {
-  const yieldPoint = createAbortableYieldPoint(context);
   const report = createEmptyReport(preview);
   // Two games of the file that are spelled differently turn out to be equal only after the replay.
   const importedIndex = createDuplicateIndex();
@@ -69,8 +63,7 @@ export async function importGames(
   await context.database.runTransaction(async (transaction) => {
     for (const [candidateIndex, candidate] of preview.candidates.entries()) {
       await importCandidate(transaction, candidate);
-      onProgress?.(candidateIndex + 1);
-      await yieldPoint();
+      await context.reportProgress((candidateIndex + 1) / preview.candidates.length);
     }
   });
   return report;

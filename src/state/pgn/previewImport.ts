@@ -13,15 +13,23 @@ import { replayLegalPrefix } from '../../domain/pgn/replayLegalPrefix';
 import { readGameHeader } from '../../domain/pgn/tags/readGameHeader';
 import { countGames } from '../../storage/games/gameRepository';
 import { listGameIdentities } from '../../storage/pgn/listGameIdentities';
-import { createAbortableYieldPoint, type ImportContext } from './importContext';
+import type { ImportContext } from './importContext';
+
+/** The progress at the end of each of the first two phases. */
+const PARSED_PROGRESS = 0.7;
+const SELECTED_PROGRESS = 0.8;
 
 export interface ImportPreview {
   candidates: ImportCandidate[];
   skippedGames: SkippedGame[];
 }
 
+function interpolateProgress(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
+
 async function readCandidates(context: ImportContext, text: string): Promise<ImportCandidate[]> {
-  const yieldPoint = createAbortableYieldPoint(context);
+  const estimatedCount = text.match(/\[Event /g)?.length ?? 1;
   const candidates: ImportCandidate[] = [];
   for (const pgnGame of parsePgn(text)) {
     if (isChessGame(pgnGame)) {
@@ -34,7 +42,7 @@ async function readCandidates(context: ImportContext, text: string): Promise<Imp
         legalPrefix: null,
       });
     }
-    await yieldPoint();
+    await context.reportProgress(PARSED_PROGRESS * Math.min(1, candidates.length / estimatedCount));
   }
   return candidates;
 }
@@ -43,12 +51,11 @@ async function indexArchive(
   context: ImportContext,
   candidates: readonly ImportCandidate[],
 ): Promise<DuplicateIndex> {
-  const yieldPoint = createAbortableYieldPoint(context);
   const startedAtValues = candidates.map(({ header }) => header.startedAt);
   const archiveIndex = createDuplicateIndex();
   for (const game of await listGameIdentities(context.database, startedAtValues)) {
     archiveIndex.addGame(game, game.sanMoves);
-    await yieldPoint();
+    await context.reportProgress(PARSED_PROGRESS);
   }
   return archiveIndex;
 }
@@ -66,7 +73,6 @@ async function selectNewGames(
   context: ImportContext,
   allCandidates: readonly ImportCandidate[],
 ): Promise<ImportPreview> {
-  const yieldPoint = createAbortableYieldPoint(context);
   const archiveIndex = await indexArchive(context, allCandidates);
   const capacity = MAX_ARCHIVE_GAME_COUNT - (await countGames(context.database));
   const fileIndex = createDuplicateIndex();
@@ -87,7 +93,9 @@ async function selectNewGames(
     } else {
       preview.skippedGames.push({ gameNumber, header, reason });
     }
-    await yieldPoint();
+    await context.reportProgress(
+      interpolateProgress(PARSED_PROGRESS, SELECTED_PROGRESS, gameNumber / allCandidates.length),
+    );
   }
   return preview;
 }
@@ -96,13 +104,16 @@ async function assignControls(
   context: ImportContext,
   candidates: readonly ImportCandidate[],
 ): Promise<void> {
-  const yieldPoint = createAbortableYieldPoint(context);
   const { resolveFromGame, resolveFromEvent } = createControlResolver();
-  for (const resolveControl of [resolveFromGame, resolveFromEvent]) {
-    for (const candidate of candidates) {
-      candidate.control ??= resolveControl(candidate.pgnGame, candidate.header.importedTags.event);
-      await yieldPoint();
-    }
+  for (const [index, candidate] of candidates.entries()) {
+    candidate.control = resolveFromGame(candidate.pgnGame, candidate.header.importedTags.event);
+    await context.reportProgress(
+      interpolateProgress(SELECTED_PROGRESS, 1, index / candidates.length),
+    );
+  }
+  for (const candidate of candidates) {
+    candidate.control ??= resolveFromEvent(candidate.pgnGame, candidate.header.importedTags.event);
+    await context.reportProgress(1);
   }
 }
 

@@ -1,0 +1,1 @@
+export { PgnImportScreen as default } from '../features/pgn-import/PgnImportScreen';

@@ -1,0 +1,36 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportReport } from '../../state/pgn/importGames';
+import { Button } from '../../ui/primitives/Button';
+import { ButtonRow } from '../../ui/primitives/ButtonRow';
+import { Screen } from '../../ui/screen/Screen';
+import { StackHeader } from '../../ui/screen/StackHeader';
+import { IssueList } from './IssueList';
+import { ReportSummary } from './ReportSummary';
+
+interface ReportViewProps {
+  report: ImportReport;
+  onImportMore: () => void;
+}
+
+export function ReportView({ report, onImportMore }: ReportViewProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const hasIssues = report.truncatedGames.length + report.skippedGames.length > 0;
+  const summary = <ReportSummary report={report} />;
+  return (
+    <Screen
+      header={<StackHeader title={t('pgn.title')} />}
+      isScrollable={!hasIssues}
+      footer={
+        <ButtonRow>
+          <Button label={t('pgn.importMore')} variant="secondary" onPress={onImportMore} />
+          <Button label={t('backup.openDiary')} onPress={() => router.dismissTo('/diary')} />
+        </ButtonRow>
+      }
+    >
+      {hasIssues ? <IssueList report={report} header={summary} /> : summary}
+    </Screen>
+  );
+}
