@@ -4,6 +4,7 @@ import { DEFAULT_POSITION } from 'chess.js';
 
 import { getPressEvents } from '../../src/domain/clock/clockEvent';
 import type { GameRecord } from '../../src/domain/game/gameRecord';
+import { gameSchema } from '../../src/domain/game/gameSchema';
 import type { SkipReason } from '../../src/domain/pgn/importIssue';
 
 /** One entry of `expected.json`. Tag values are raw, and null when absent. */
@@ -45,6 +46,8 @@ function isSameGame(left: ExpectedGame, right: ExpectedGame): boolean {
 }
 
 function checkSavedGame({ game, board }: GameRecord, expected: ExpectedGame): void {
+  // One game that fails this schema would make the whole backup invalid.
+  gameSchema.parse(game);
   const presses = getPressEvents(game.events);
   const plyCount = expected.firstIllegalPly ? expected.firstIllegalPly - 1 : expected.plyCount;
   assert.deepEqual(
@@ -67,7 +70,7 @@ function checkSavedGame({ game, board }: GameRecord, expected: ExpectedGame): vo
   );
 }
 
-/** Throws an `AssertionError` when `outcome` differs from `expected`. */
+/** Throws when `outcome` differs from `expected`. */
 export function checkGame(
   outcome: ImportOutcome | undefined,
   expected: ExpectedGame,

@@ -71,6 +71,10 @@ function addMove(game: PgnGame, san: string): void {
   game.finalComment = '';
 }
 
+function hasContent({ tags, sanMoves }: PgnGame): boolean {
+  return sanMoves.length > 0 || Object.keys(tags).length > 0;
+}
+
 function applyMainLineToken(state: ParserState, token: PgnToken): void {
   const { game } = state;
   if (token.type === 'move') {
@@ -80,7 +84,7 @@ function applyMainLineToken(state: ParserState, token: PgnToken): void {
     if (token.isClosed) addComment(game, token.text);
   } else if (token.type === 'tag') {
     game.tags[token.name] = token.value;
-  } else if (token.type === 'result') {
+  } else if (token.type === 'result' && hasContent(game)) {
     state.hasResult = true;
     if (token.result !== '*') game.tags.Result = token.result;
   }
@@ -97,10 +101,6 @@ function applyToken(state: ParserState, token: PgnToken): void {
   } else if (state.variationDepth === 0) {
     applyMainLineToken(state, token);
   }
-}
-
-function hasContent({ tags, sanMoves }: PgnGame): boolean {
-  return sanMoves.length > 0 || Object.keys(tags).length > 0;
 }
 
 /** Yields the games of `text` lazily, in linear time. It never throws. */

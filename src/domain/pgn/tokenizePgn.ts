@@ -15,7 +15,7 @@ interface ScanResult {
 
 // No pattern scans text that it then leaves unconsumed, which keeps tokenizing linear.
 const LEXEME_PATTERNS = [
-  /\[[ \t]*(\w+)\s*["“”]/, // The start of a tag pair.
+  /\[[ \t]*(\w+)\s*["„“”]/, // The start of a tag pair.
   /(\n[ \t\r]*\n|\r\r)/, // An empty line.
   /\[[^\]\r\n]*|(?:;|^%).*/, // Ignored: other brackets, line comments and escaped lines.
   /[{()]|\$\d+|\d+[.…]+/, // Brackets, annotation glyphs and move numbers.
@@ -23,7 +23,8 @@ const LEXEME_PATTERNS = [
 ];
 const LEXEME_SOURCE = LEXEME_PATTERNS.map((pattern) => pattern.source).join('|');
 /** Only a quote before the bracket ends a value, because some programs do not escape quotes. */
-const ESCAPE_OR_TAG_END = /\\.|["“”][ \t]*\]|$/gm;
+const ESCAPE_OR_TAG_END = /\\.|"[ \t]*\]|$/gm;
+const TYPOGRAPHIC_TAG_END = /[“”][ \t]*\]|$/gm;
 /** An unclosed comment ends at the next game. */
 const COMMENT_END = /\}|\[Event "/g;
 
@@ -33,9 +34,10 @@ function findMatch(pattern: RegExp, text: string, startIndex: number): RegExpExe
 }
 
 function scanTagValue(text: string, startIndex: number, name: string): ScanResult {
-  let match = findMatch(ESCAPE_OR_TAG_END, text, startIndex);
+  const endPattern = text[startIndex - 1] === '"' ? ESCAPE_OR_TAG_END : TYPOGRAPHIC_TAG_END;
+  let match = findMatch(endPattern, text, startIndex);
   while (match?.[0].startsWith('\\')) {
-    match = findMatch(ESCAPE_OR_TAG_END, text, match.index + match[0].length);
+    match = findMatch(endPattern, text, match.index + match[0].length);
   }
   const value = text.slice(startIndex, match?.index).replace(/\\(["\\])/g, '$1');
   return {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildGame } from '../../../test/builders/buildGame';
 import { buildPgnText } from '../../../test/builders/buildPgn';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildGame, OPERA_GAME_SAN_MOVES } from '../../../test/builders/buildGame';
 import { buildTimeControl } from '../../../test/builders/buildTimeControl';
