@@ -1,11 +1,26 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { Side } from '../src/domain/game/side';
+import { buildTimeControl } from './builders/buildTimeControl';
 import { pressButton } from './interactions';
+import { renderApp } from './renderApp';
 import { getTouchPoint, tapPoint } from './touchInteractions';
 
 const CLOCK_LABELS = { white: "White's clock", black: "Black's clock" };
 const DIGITS_TEST_ID_PREFIX = /^clock-digits-/;
+
+/** Launches the app with one custom control in the database, and opens it from Home. */
+export async function openCustomClock(controlOptions = {}, appOptions = {}) {
+  const control = buildTimeControl(controlOptions);
+  const app = await renderApp({ controls: [control], ...appOptions });
+  await pressButton(control.name);
+  return app;
+}
+
+/** Finds text on the half of `side`, whose drawing is hidden from screen readers. */
+export function queryClockText(side: Side, text: string | RegExp) {
+  return within(getClock(side)).queryByText(text, { includeHiddenElements: true });
+}
 
 export function getClock(side: Side) {
   return screen.getByRole('button', { name: CLOCK_LABELS[side] });

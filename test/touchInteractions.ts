@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
+import { buildTouch } from './builders/buildTouch';
 import { advanceTime } from './renderApp';
 
 const SURFACE_TEST_ID = 'touch-surface';
@@ -20,11 +21,6 @@ export function getTouchPoint(element) {
     };
   }
   return point;
-}
-
-/** Builds one entry of `changedTouches`. By default it is the first finger, now. */
-export function buildTouch({ x, y }, { identifier = 0, timestamp = jest.now() } = {}) {
-  return { identifier, timestamp, pageX: x, pageY: y, locationX: x, locationY: y };
 }
 
 /** Sends one native event to the touch surface, which may call several responder handlers. */

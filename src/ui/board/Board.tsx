@@ -13,6 +13,7 @@ import type { BoardSelection } from './boardInput';
 import { type BoardOrientation, isColorRotated } from './boardOrientation';
 import { BoardPiece } from './BoardPiece';
 import { BoardSquares } from './BoardSquares';
+import { DropIndicator } from './DropIndicator';
 import { type TrackedPiece, trackPieces } from './trackPieces';
 
 export interface BoardProps extends BoardOrientation {
@@ -60,6 +61,7 @@ export const Board = memo(function Board({
           lastMove={lastMove}
           selection={selection}
         />
+        {selection && dragPoint && <DropIndicator squareSize={squareSize} dragPoint={dragPoint} />}
       </View>
       <BoardCoordinates squareSize={squareSize} colors={colors} isFlipped={isFlipped} />
       {/* The key remounts the pieces, so they do not slide after a resize or a flip. */}

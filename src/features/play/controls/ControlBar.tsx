@@ -34,7 +34,6 @@ export function ControlBar({ face, layout, controls, pressedBox }: ControlBarPro
             width={buttonWidth}
             height={buttonHeight}
             isFilled={control.isFilled}
-            isSelected={control.isSelected}
             isDisabled={control.isDisabled}
             isPressed={touchBox === pressedBox}
           />

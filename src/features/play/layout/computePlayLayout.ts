@@ -10,7 +10,8 @@ const BUTTON_SIZE_FRACTION = 48 / 390;
 /** The space around the buttons. Each half adds its own margin. */
 const CONTROL_BAR_PADDING = SPACING.xs;
 const BOARD_GAP = SPACING.sm;
-const MIN_HALF_HEIGHT = 100;
+/** Fits a notice above the smallest face. */
+const MIN_HALF_HEIGHT = 108;
 const MIN_HALF_HEIGHT_FRACTION = 0.15;
 const MAX_LANDSCAPE_BOARD_FRACTION = 0.52;
 
@@ -60,7 +61,7 @@ function computeLandscapeLayout(options: PlayLayoutOptions): PlayLayout {
   const boardSize = Math.floor(
     Math.min(
       safeBox.width * MAX_LANDSCAPE_BOARD_FRACTION,
-      safeBox.height - barThickness - 2 * BOARD_GAP,
+      safeBox.height - CONTROL_BAR_PADDING - barThickness - 2 * BOARD_GAP,
     ),
   );
   const center = isBoardOpen

@@ -1,7 +1,6 @@
 import {
   type Box,
   getCenteredBox,
-  insetBox,
   sliceBottom,
   sliceTop,
   trimBox,
@@ -30,8 +29,8 @@ export function layoutPortraitSeat(
     faceBox: trimBox(touchBox, isRotated ? { bottom: rowHeight } : { top: rowHeight }),
     noticeBoxes: Array.from({ length: noticeCount }, (_, index) => ({
       ...row,
-      x: row.x + (index * rowWidth) / noticeCount,
-      width: rowWidth / noticeCount,
+      x: row.x + (index * rowWidth) / noticeCount + SPACING.xs,
+      width: rowWidth / noticeCount - 2 * SPACING.xs,
     })),
     insets: isRotated
       ? { bottom: insets.top, left: insets.right, right: insets.left }
@@ -46,7 +45,11 @@ export function layoutLandscapeSeat(
   { insets, noticeCount }: PlayLayoutOptions,
 ): SeatLayout {
   const seatInsets = seat === 'near' ? { ...insets, right: 0 } : { ...insets, left: 0 };
-  const safeBox = insetBox(trimBox(touchBox, seatInsets), SPACING.xs, 0);
+  const safeBox = trimBox(touchBox, {
+    top: insets.top,
+    left: Math.max(seatInsets.left, SPACING.sm),
+    right: Math.max(seatInsets.right, SPACING.sm),
+  });
   const column = getCenteredBox(safeBox, Math.min(safeBox.width, MAX_NOTICE_WIDTH), safeBox.height);
   const faceTop = noticeCount > 0 ? insets.top + noticeCount * NOTICE_HEIGHT : 0;
   return {

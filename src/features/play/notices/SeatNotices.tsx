@@ -12,7 +12,7 @@ import { getBoxStyle, type PlayLayout, SEATS } from '../layout/playLayout';
 import type { PlayNotice } from './usePlayNotices';
 
 const TONE_COLORS = {
-  action: { foreground: 'onAccent', background: 'accent' },
+  action: { foreground: 'onPositive', background: 'positive' },
   warning: { foreground: 'warning', background: 'warningContainer' },
   error: { foreground: 'error', background: 'errorContainer' },
 } as const;
@@ -82,7 +82,7 @@ export function SeatNotices({ layout, notices, pressedBox }: SeatNoticesProps) {
 
 const styles = StyleSheet.create({
   // A notice can unmount under a finger, and an unmounted touch target reports no further events.
-  cell: { paddingTop: 6, paddingHorizontal: SPACING.xs, pointerEvents: 'box-none' },
+  cell: { paddingTop: SPACING.sm, pointerEvents: 'box-none' },
   pill: {
     flex: 1,
     flexDirection: 'row',

@@ -38,7 +38,7 @@ export function EndSheet({ names, onLeave, onClose }: EndSheetProps) {
   const [choice, setChoice] = useState<Side | 'draw' | null>(null);
 
   function getWinnerLabel(side: Side): string {
-    return t('play.end.winner', { player: getPlayerLabel(t, names[side], side) });
+    return t('result.wins', { name: getPlayerLabel(t, names[side], side) });
   }
 
   if (choice !== null) {
@@ -48,7 +48,7 @@ export function EndSheet({ names, onLeave, onClose }: EndSheetProps) {
         : WIN_TERMINATIONS.map((termination) => ({ result: getWinResult(choice), termination }));
     return (
       <Sheet
-        title={choice === 'draw' ? t('play.end.draw') : getWinnerLabel(choice)}
+        title={choice === 'draw' ? t('result.draw') : getWinnerLabel(choice)}
         message={t('play.end.reasonQuestion')}
         onClose={onClose}
       >
@@ -80,7 +80,7 @@ export function EndSheet({ names, onLeave, onClose }: EndSheetProps) {
           ))}
         </View>
         <Button
-          label={t('play.end.draw')}
+          label={t('result.draw')}
           icon={Handshake}
           variant="secondary"
           onPress={() => setChoice('draw')}
