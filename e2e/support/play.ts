@@ -6,7 +6,7 @@ import { callDevControl, tapButton } from './app';
 
 const PROMOTION_LABELS = { q: /queen$/, r: /rook$/, b: /bishop$/, n: /knight$/ };
 
-async function getCenter(locator: Locator) {
+export async function getCenter(locator: Locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

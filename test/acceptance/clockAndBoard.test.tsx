@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { buildMoves } from '../../src/domain/game/buildMoves';
 import { readGameBatches } from '../../src/storage/games/gameRepository';
-import { dragPiece, getSquarePoint } from '../boardInteractions';
+import { dragPiece, getSquare } from '../boardInteractions';
 import { buildGame } from '../builders/buildGame';
 import { pressButton, pressControl } from '../interactions';
 import {
@@ -15,7 +14,6 @@ import {
   pressPlayControl,
 } from '../playInteractions';
 import { advanceTime, renderApp } from '../renderApp';
-import { endTouch, moveTouch, startTouch } from '../touchInteractions';
 
 async function startByFirstTap() {
   await pressClock('white');
@@ -25,11 +23,6 @@ async function startByFirstTap() {
 
 function startByPlayButton() {
   return pressPlayControl('Start');
-}
-
-function getKnightTransform() {
-  const knight = screen.getByTestId('piece-wn-g1', { includeHiddenElements: true });
-  return getAnimatedStyle(knight).transform;
 }
 
 it('check 2: a Blitz 3+2 game that White resigns is first in the Diary with 0-1', async () => {
@@ -95,20 +88,14 @@ it('check 6: a control of 5:00 against 2:00 opens with those times', async () =>
 });
 
 it('check 7: an illegal knight move snaps back and does not switch the clock', async () => {
-  await openCustomClock();
+  const { services } = await openCustomClock();
   await pressPlayControl('Board');
   await pressPlayControl('Start');
-  const initialTransform = getKnightTransform();
 
-  await startTouch(getSquarePoint('g1'));
-  await moveTouch(getSquarePoint('g3'));
-  await advanceTime(100);
-  const draggedTransform = getKnightTransform();
-  await endTouch(getSquarePoint('g3'));
-  await advanceTime(1_000);
+  await dragPiece('g1', 'g3');
 
-  expect(draggedTransform).not.toEqual(initialTransform);
-  expect(getKnightTransform()).toEqual(initialTransform);
+  expect(getSquare('g1')).toHaveAccessibleName('g1, White knight');
+  expect(services.haptics.playVibration).toHaveBeenLastCalledWith('illegalMove');
   expect(getRunningSide()).toBe('white');
 });
 

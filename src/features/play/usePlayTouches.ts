@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
 import type { LiveGame } from '../../domain/live-game/liveGame';
-import type { Box, Point } from '../../faces/shared/layout/box';
+import { type Box, containsPoint, type Point } from '../../faces/shared/layout/box';
 import { useLiveGameActions } from '../../state/live-game/useLiveGame';
 import { useServices } from '../../state/useAppRuntime';
 import type { BoardInput } from '../../ui/board/useBoardInput';
 import type { SurfaceTouch, TouchGesture } from '../../ui/touch/touchTracker';
 import type { PlayControl } from './controls/usePlayControls';
 import { getSeatSide } from './getSeatSide';
-import { containsPoint, findPlayTarget, getBoardPoint } from './layout/hitTest';
+import { findPlayTarget, getBoardPoint } from './layout/hitTest';
 import type { PlayLayout, Seat } from './layout/playLayout';
 import type { PlayNotice } from './notices/usePlayNotices';
 

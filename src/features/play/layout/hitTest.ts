@@ -1,4 +1,4 @@
-import type { Box, Point } from '../../../faces/shared/layout/box';
+import { type Box, containsPoint, type Point } from '../../../faces/shared/layout/box';
 import { SQUARES_PER_SIDE } from '../../../graphics/boardGeometry';
 import type { BoardPoint } from '../../../ui/board/boardHitTest';
 import { type PlayLayout, type Seat, SEATS } from './playLayout';
@@ -8,10 +8,6 @@ type PlayTarget =
   | { type: 'notice'; seat: Seat; index: number; box: Box }
   | { type: 'control'; index: number; box: Box }
   | { type: 'board'; box: Box };
-
-export function containsPoint(box: Box, { x, y }: Point): boolean {
-  return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
-}
 
 /** Returns what lies at `point`, or null in the gaps around the board and the controls. */
 export function findPlayTarget(layout: PlayLayout, point: Point): PlayTarget | null {
