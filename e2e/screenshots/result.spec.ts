@@ -8,7 +8,7 @@ import {
   PLAYER_NAMES,
   WHITE_RESIGNS,
 } from '../../test/clock/gameActions';
-import { callDevControl, openApp, tapButton } from '../support/app';
+import { callDevControl, emulateDevice, openApp, tapButton } from '../support/app';
 import { captureScreen, captureState } from '../support/capture';
 
 const PLY_COUNT = 84;
@@ -73,11 +73,15 @@ test('result', async ({ page }) => {
 
   await playGame(page, BOARD_MOVES.slice(0, 52), AGREED_DRAW);
   await captureState(page, 'result-draw');
+  await emulateDevice(page, 'phoneLandscape');
+  await captureState(page, 'result-landscape');
+  await emulateDevice(page, 'phone');
   await closeResult(page);
 
   await playGame(page, PRESSES, null);
   await captureState(page, 'result-flag');
   await tapButton(page, 'Change to a draw');
+  await expect(page.getByText('Saved to your diary')).toBeVisible();
   await captureState(page, 'result-flag-draw');
   await closeResult(page);
 

@@ -39,6 +39,14 @@ export function GameCard({ record, hasSaveFailed, onEdit, onAddMoves }: GameCard
           <PlayerRow key={side} game={game} side={side} onEditName={() => setEditedSide(side)} />
         ))}
         {board?.opening && <OpeningRow opening={board.opening} />}
+        {correction && (
+          <ActionRow
+            icon={Scale}
+            title={t(`result.${correctionKey}`)}
+            hint={t(`result.${correctionKey}Hint`, { name: names[correction.opponent] })}
+            onPress={() => onEdit({ result: correction.result })}
+          />
+        )}
         {canAddMoves(game) && (
           <ActionRow
             icon={ListPlus}
@@ -46,14 +54,6 @@ export function GameCard({ record, hasSaveFailed, onEdit, onAddMoves }: GameCard
             hint={t('result.addMovesHint')}
             isDisabled={hasSaveFailed}
             onPress={onAddMoves}
-          />
-        )}
-        {correction && (
-          <ActionRow
-            icon={Scale}
-            title={t(`result.${correctionKey}`)}
-            hint={t(`result.${correctionKey}Hint`, { name: names[correction.opponent] })}
-            onPress={() => onEdit({ result: correction.result })}
           />
         )}
       </ListCard>

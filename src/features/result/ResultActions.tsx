@@ -1,10 +1,9 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../ui/primitives/Button';
 import { ButtonRow } from '../../ui/primitives/ButtonRow';
-import { SPACING } from '../../ui/theme/tokens';
 
 interface ResultActionsProps {
   canReview: boolean;
@@ -16,7 +15,7 @@ interface ResultActionsProps {
 export function ResultActions({ canReview, onRematch, onReview, onTakeBack }: ResultActionsProps) {
   const { t } = useTranslation();
   return (
-    <View style={styles.actions}>
+    <View>
       <ButtonRow>
         <Button label={t('result.rematch')} variant="secondary" icon={Repeat} onPress={onRematch} />
         <Button label={t('result.review')} isDisabled={!canReview} onPress={onReview} />
@@ -25,7 +24,3 @@ export function ResultActions({ canReview, onRematch, onReview, onTakeBack }: Re
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: SPACING.xs },
-});

@@ -49,10 +49,13 @@ it('names the winner', async () => {
   expect(screen.getByRole('heading', { name: 'Ben wins' })).toBeOnTheScreen();
 });
 
-it('shows the reason, the move count and the control', async () => {
+it.each([
+  ['the reason', 'Ana resigned'],
+  ['the move count and the control', '1 move · Blitz 3+2'],
+])('shows %s', async (_description, expectedText) => {
   await playResignedGame();
 
-  expect(screen.getByText('Ana resigned · 1 move · Blitz 3+2')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('names the opening of a game with moves', async () => {

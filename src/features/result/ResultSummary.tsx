@@ -23,7 +23,7 @@ export function ResultSummary({ game }: { game: Game }) {
   return (
     <View style={styles.summary}>
       {game.result !== '*' && (
-        <LeftToRight>
+        <LeftToRight style={styles.score}>
           <AppText variant="numeralDisplay" align="center">
             {formatResult(game.result)}
           </AppText>
@@ -32,18 +32,30 @@ export function ResultSummary({ game }: { game: Game }) {
       <AppText role="heading" variant="headline" align="center">
         {headline}
       </AppText>
-      <AppText variant="label" color="textMuted" align="center" style={styles.details}>
-        {joinDetails([
-          describeReason(t, game, names),
-          t('chess.moveCount', { count: moveCount }),
-          getControlLabel(t, game.controlSnapshot),
-        ])}
-      </AppText>
+      <View accessible style={styles.details}>
+        <AppText variant="labelMedium" align="center">
+          {describeReason(t, game, names)}
+        </AppText>
+        <AppText variant="label" color="textMuted" align="center">
+          {joinDetails([
+            t('chess.moveCount', { count: moveCount }),
+            getControlLabel(t, game.controlSnapshot),
+          ])}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { paddingBottom: SPACING.xs },
-  details: { paddingTop: SPACING.xs },
+  // Removes the leading above the digits.
+  score: { marginTop: -SPACING.md },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.md,
+    paddingTop: SPACING.xs,
+  },
 });

@@ -100,7 +100,7 @@ describe('after a relaunch', () => {
 
   it.each([
     ['is truncated', 'substr(draft_json, 1, 40)'],
-    ['lacks a field', `json_remove(draft_json, '$.snapshot.turnStartRemainingMs')`],
+    ['lacks a field', `json_remove(draft_json, '$.snapshot.clock.turnStartRemainingMs')`],
     ['has an illegal move', `json_set(draft_json, '$.snapshot.sanMoves', json('["Ke5"]'))`],
   ])('launches without a game when the draft %s', async (_description, sqlExpression) => {
     const app = await launchRunningGame();

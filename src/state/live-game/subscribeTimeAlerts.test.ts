@@ -142,7 +142,7 @@ describe('voice', () => {
     ]);
   });
 
-  it('names the color in the language of the app', async () => {
+  it('passes the color and the language tag to the speech engine', async () => {
     const app = await launchRunningGame(voiceOptions);
 
     app.dispatchCommand({ type: 'press', side: 'white' });
