@@ -50,7 +50,7 @@ export function GameCard({ record, hasSaveFailed, onEdit, onAddMoves }: GameCard
         {canAddMoves(game) && (
           <ActionRow
             icon={ListPlus}
-            title={t('result.addMoves')}
+            title={t('addMoves.title')}
             hint={t('result.addMovesHint')}
             isDisabled={hasSaveFailed}
             onPress={onAddMoves}
