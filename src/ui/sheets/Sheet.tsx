@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../primitives/AppText';
@@ -14,13 +14,12 @@ import {
   SPACING,
 } from '../theme/tokens';
 import { Overlay } from './Overlay';
-
-const ENTRY_OFFSET = 320;
+import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
   title: string;
   message?: string;
-  /** Called by a press outside the sheet, the Android back button and the iOS escape gesture. */
+  /** Called by a press outside, a drag down, Android's back button and iOS's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -30,12 +29,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors, direction } = useTheme();
   const insets = useSafeAreaInsets();
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, { duration: MOTION_DURATION_MS })), [progress]);
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const panelStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * ENTRY_OFFSET }],
-  }));
+  const { scrimStyle, panelStyle, dragHandlers } = useSheetMotion(onClose);
 
   return (
     <Overlay onRequestClose={onClose}>
@@ -65,7 +59,12 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
             style={[StyleSheet.absoluteFill, styles.backdrop]}
           />
           <Animated.View style={[styles.panel, { backgroundColor: colors.surface }, panelStyle]}>
-            <View style={[styles.handle, { backgroundColor: colors.border }]} />
+            <View {...dragHandlers} style={styles.header}>
+              <View style={[styles.handle, { backgroundColor: colors.border }]} />
+              <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+                {title}
+              </AppText>
+            </View>
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
@@ -74,16 +73,11 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
                 { paddingBottom: insets.bottom + SPACING.lg },
               ]}
             >
-              <View style={styles.heading}>
-                <AppText role="heading" variant="title">
-                  {title}
+              {message !== undefined && (
+                <AppText variant="label" color="textMuted" style={styles.message}>
+                  {message}
                 </AppText>
-                {message !== undefined && (
-                  <AppText variant="label" color="textMuted">
-                    {message}
-                  </AppText>
-                )}
-              </View>
+              )}
               {children}
             </ScrollView>
           </Animated.View>
@@ -111,5 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
   },
   content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
-  heading: { gap: SPACING.xs },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs, gap: SPACING.sm },
+  message: { marginTop: -SPACING.sm },
 });
