@@ -2,8 +2,9 @@ import { test } from '@playwright/test';
 
 import { SAMPLE_CONTROLS } from '../../dev/sample-data/sampleControls';
 import { buildGame } from '../../test/builders/buildGame';
-import { callDevControl, openApp, tapButton } from '../support/app';
+import { callDevControl, openApp, tapButton, waitForStartup } from '../support/app';
 import { captureScreen, captureState } from '../support/capture';
+import { openFrozenClock, pressClock } from '../support/play';
 
 test('Home', async ({ page }) => {
   await openApp(page);
@@ -33,4 +34,20 @@ test('Home', async ({ page }) => {
 
   await tapButton(page, 'Tournament presets');
   await captureScreen(page, 'home-tournament-presets');
+});
+
+test('Home with a draft', async ({ page }) => {
+  await openApp(page);
+  await openFrozenClock(page, 'Rapid 10+5');
+  await pressClock(page, 'white');
+  await pressClock(page, 'black', 42_000);
+  await pressClock(page, 'white', 75_000);
+  await page.waitForTimeout(1_000);
+  await page.goto('/');
+  await waitForStartup(page);
+  await page.getByText('Unfinished game').waitFor();
+  await captureScreen(page, 'home-draft-offer');
+
+  await tapButton(page, 'Open clock');
+  await captureState(page, 'home-draft-conflict');
 });

@@ -2,8 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildGame } from '../../../test/builders/buildGame';
 import { buildTimeControl } from '../../../test/builders/buildTimeControl';
+import { isWriteStatement } from '../../../test/fakes/sqlJsDatabase';
 import { enterText, pressButton } from '../../../test/interactions';
-import { renderApp } from '../../../test/renderApp';
+import { endGame, getClockTime, pressClock } from '../../../test/playInteractions';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+import { countGames } from '../../storage/games/gameRepository';
 import { listTimeControls } from '../../storage/timeControlRepository';
 
 const control = buildTimeControl({ name: 'Club blitz' });
@@ -115,4 +118,67 @@ describe('player names', () => {
 
     expect(screen.getByLabelText('White')).toHaveDisplayValue('Ana');
   });
+});
+
+describe('draft', () => {
+  async function relaunchDuringGame() {
+    const app = await renderApp();
+    await pressButton('Blitz 3+2');
+    await pressClock('white');
+    await advanceTime(10_000);
+    await pressClock('black');
+    return app.relaunchApp();
+  }
+
+  it('resumes with the recovered clocks', async () => {
+    await relaunchDuringGame();
+
+    await pressButton('Resume game');
+
+    expect(getClockTime('black')).toBe('2:52');
+  });
+
+  it('asks before another game replaces it', async () => {
+    await relaunchDuringGame();
+
+    await pressButton('Rapid 10+5');
+
+    expect(screen.getByText('You have an unfinished game')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Save it and start a new game', 1],
+    ['Discard it and start a new game', 0],
+  ])('leaves the diary after "%s" with %i games', async (choice, expectedGameCount) => {
+    const { database } = await relaunchDuringGame();
+    await pressButton('Rapid 10+5');
+
+    await pressButton(choice);
+
+    expect(await countGames(database)).toBe(expectedGameCount);
+  });
+
+  it('is not offered again after Discard', async () => {
+    const app = await relaunchDuringGame();
+    await pressButton('More options');
+    await pressButton('Discard game');
+
+    await app.relaunchApp();
+
+    expect(screen.queryByText('Unfinished game')).toBeNull();
+  });
+});
+
+it('saves a finished game whose write failed on Retry', async () => {
+  const { database } = await renderApp();
+  await pressButton('Blitz 3+2');
+  await pressClock('white');
+  database.injectFailure(isWriteStatement);
+  await endGame('Black wins', 'Resignation');
+  await pressButton('Close');
+  database.injectFailure(null);
+
+  await pressButton('Retry');
+
+  expect(await countGames(database)).toBe(1);
 });

@@ -94,3 +94,22 @@ it('lets a Pro user turn voice announcements on', async () => {
 
   expect(screen.getByRole('switch', { name: 'Voice announcements' })).toBeChecked();
 });
+
+it('shows the version on About', async () => {
+  await renderApp({ initialUrl });
+
+  await pressButton('About');
+
+  expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Inter', /SIL Open Font License/],
+  ['chess.js', /Jeff Hlywa/],
+])('shows the license of %s', async (name, expectedText) => {
+  await renderApp({ initialUrl: '/about' });
+
+  await pressButton(name);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
