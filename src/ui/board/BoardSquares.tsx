@@ -52,8 +52,7 @@ export function BoardSquares({
     return (
       <Rect
         key={`${square}-${fill}`}
-        x={column * squareSize}
-        y={row * squareSize}
+        transform={`translate(${column * squareSize} ${row * squareSize})`}
         width={squareSize}
         height={squareSize}
         fill={fill}

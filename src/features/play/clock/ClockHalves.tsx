@@ -13,7 +13,7 @@ import { TouchTarget } from '../../../ui/touch/TouchTarget';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { getSeatSide } from '../getSeatSide';
 import { getBoxStyle, type PlayLayout, SEATS } from '../layout/playLayout';
-import { describeHalf, type HalfContext } from './describeHalf';
+import { describeHalf, type DisplayContext } from './describeHalf';
 import { useClockSpeech } from './useClockSpeech';
 import { useDisplayTimestamp } from './useDisplayTimestamp';
 
@@ -34,7 +34,7 @@ export function ClockHalves({ game, face, layout }: ClockHalvesProps) {
   const isColorBlind = useSetting('colorBlind');
   const hasPaceHint = useSetting('paceHint');
   const budgets = useActiveBudgets();
-  const context: HalfContext = {
+  const context: DisplayContext = {
     t,
     game,
     nowMs: useDisplayTimestamp(game.clock),

@@ -19,7 +19,7 @@ import type { HalfState } from '../../../faces/shared/halfPalette';
 import { getPlayerLabel } from '../../../i18n/gameLabels';
 import { describePaceTarget } from '../../../reports/coachingDescriptions';
 
-export interface HalfContext {
+export interface DisplayContext {
   t: TFunction;
   game: LiveGame;
   nowMs: number;
@@ -33,7 +33,10 @@ function getStartingSide(clock: ClockState): Side {
   return clock.control.isTournamentStart ? 'black' : 'white';
 }
 
-function getHalfState({ game: { clock }, nowMs, lowTimeSec }: HalfContext, side: Side): HalfState {
+function getHalfState(
+  { game: { clock }, nowMs, lowTimeSec }: DisplayContext,
+  side: Side,
+): HalfState {
   if (clock.status === 'ready') {
     return side === getStartingSide(clock) ? 'ready' : 'waiting';
   }
@@ -46,7 +49,7 @@ function getHalfState({ game: { clock }, nowMs, lowTimeSec }: HalfContext, side:
   return isLowTime(getRemainingMs(clock, side, nowMs), lowTimeSec) ? 'lowTime' : 'active';
 }
 
-function getReadyHint({ t, game, isBoardOpen }: HalfContext, side: Side): string {
+function getReadyHint({ t, game, isBoardOpen }: DisplayContext, side: Side): string {
   if (game.clock.control.isTournamentStart) {
     return t(side === 'black' ? 'play.hint.startWhite' : 'play.hint.blackStarts');
   }
@@ -56,7 +59,7 @@ function getReadyHint({ t, game, isBoardOpen }: HalfContext, side: Side): string
   return t(isBoardOpen ? 'play.hint.moveOnBoard' : 'play.hint.moveThenTap');
 }
 
-function getHint(context: HalfContext, side: Side): string | undefined {
+function getHint(context: DisplayContext, side: Side): string | undefined {
   const { t, game } = context;
   switch (game.clock.status) {
     case 'ready':
@@ -72,7 +75,7 @@ function getHint(context: HalfContext, side: Side): string | undefined {
 }
 
 /** Names the move that `side` is thinking about, or else the one that it has just made. */
-function getMoveText({ t, game, isBoardOpen }: HalfContext, side: Side): string | undefined {
+function getMoveText({ t, game, isBoardOpen }: DisplayContext, side: Side): string | undefined {
   const { clock, moves } = game;
   if (clock.status === 'ready') {
     return undefined;
@@ -85,26 +88,29 @@ function getMoveText({ t, game, isBoardOpen }: HalfContext, side: Side): string 
     : t('chess.moveNumber', { moveNumber });
 }
 
-function getPeriodText({ t, game: { clock } }: HalfContext, side: Side): string | undefined {
+function getPeriodText({ t, game: { clock } }: DisplayContext, side: Side): string | undefined {
   const periodCount = clock.control[side].additionalPeriods.length + 1;
   const nextPlyIndex = side === getActiveSide(clock) ? clock.pressCount : clock.pressCount + 1;
   const periodNumber = getPeriodIndex(clock.control[side], getMoveNumber(nextPlyIndex)) + 1;
   return periodCount > 1 ? t('play.period', { periodNumber, periodCount }) : undefined;
 }
 
-function getDelayText({ t, game: { clock }, nowMs }: HalfContext, side: Side): string | undefined {
+function getDelayText(
+  { t, game: { clock }, nowMs }: DisplayContext,
+  side: Side,
+): string | undefined {
   const seconds = Math.ceil(getRemainingDelayMs(clock, nowMs) / SECOND_MS);
   const isCounting = clock.status !== 'ready' && side === getActiveSide(clock) && seconds > 0;
   return isCounting ? t('play.delay', { seconds }) : undefined;
 }
 
-function getPaceText({ t, game, paceBudgets }: HalfContext, side: Side): string | undefined {
+function getPaceText({ t, game, paceBudgets }: DisplayContext, side: Side): string | undefined {
   const target = getPaceTarget(game.clock, side, paceBudgets);
   return target ? describePaceTarget(t, target) : undefined;
 }
 
 /** Returns what the half of `side` shows, as props of `ClockHalf`. */
-export function describeHalf(context: HalfContext, side: Side) {
+export function describeHalf(context: DisplayContext, side: Side) {
   const { t, game, nowMs } = context;
   const { clock } = game;
   const readPlayer = (playerSide: Side) => ({

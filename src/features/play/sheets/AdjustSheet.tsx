@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { ADJUSTMENT_STEPS_MS } from '../../../domain/clock/adjustedTime';
 import { formatClockTime, getDisplayedMs } from '../../../domain/clock/clockDisplay';
 import { formatDuration } from '../../../domain/clock/duration';
 import { SIDES } from '../../../domain/game/side';
@@ -12,17 +10,14 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useLiveGameActions } from '../../../state/live-game/useLiveGame';
 import { AppText } from '../../../ui/primitives/AppText';
 import { DurationField } from '../../../ui/primitives/DurationField';
-import { LeftToRight } from '../../../ui/primitives/LeftToRight';
 import { SegmentedControl } from '../../../ui/primitives/SegmentedControl';
 import { Touchable } from '../../../ui/primitives/Touchable';
 import { FormSheet } from '../../../ui/sheets/FormSheet';
-import { useTheme } from '../../../ui/theme/theme';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/tokens';
+import { AdjustSteps } from './AdjustSteps';
 import { useAdjustForm } from './useAdjustForm';
 
 export function AdjustSheet({ game, onClose }: { game: LiveGame; onClose: () => void }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatThinkTime, joinDetails } = useFormatters();
   const { dispatchCommand } = useLiveGameActions();
   const form = useAdjustForm(game.clock);
@@ -88,31 +83,7 @@ export function AdjustSheet({ game, onClose }: { game: LiveGame; onClose: () => 
           </AppText>
         </Touchable>
       )}
-      <LeftToRight style={styles.steps}>
-        {ADJUSTMENT_STEPS_MS.map((stepMs) => (
-          <Touchable
-            key={stepMs}
-            aria-label={formatDelta(stepMs)}
-            onPress={() => form.applyStep(stepMs)}
-            style={[styles.step, { backgroundColor: colors.surfaceMuted }]}
-          >
-            <AppText variant="labelStrong" align="center">
-              {formatDelta(stepMs)}
-            </AppText>
-          </Touchable>
-        ))}
-      </LeftToRight>
+      <AdjustSteps formatStep={formatDelta} onStep={form.applyStep} />
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  step: {
-    flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE + SPACING.xs,
-    justifyContent: 'center',
-    borderRadius: RADIUS.button,
-  },
-});
