@@ -3,6 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { buildGame } from '../../test/builders/buildGame';
 import { buildTimeControl } from '../../test/builders/buildTimeControl';
 import { removeReadings } from '../../test/builders/removeReadings';
+import { generateThinkTimesMs } from '../../test/generators/generateGame';
 import { createRandom } from '../../test/generators/random';
 import { callDevControl, DEVICES, emulateDevice, openApp, tapButton } from '../support/app';
 import { captureScreen, captureState } from '../support/capture';
@@ -15,11 +16,6 @@ async function captureTallState(page: Page, name: string, height: number) {
   await page.setViewportSize({ width: DEVICES.phone.width, height });
   await captureState(page, name);
   await emulateDevice(page, 'phone');
-}
-
-function generateThinkTimesMs(plyCount: number, minMs: number, maxMs: number) {
-  const random = createRandom(1);
-  return [0, ...Array.from({ length: plyCount - 1 }, () => random.getInteger(minMs, maxMs))];
 }
 
 test('kinds of game', async ({ page }) => {
@@ -103,16 +99,18 @@ test('chart extremes', async ({ page }) => {
   const games = {
     '1-ply': buildGame({ thinkTimesMs: [0] }),
     '2-plies': buildGame({ thinkTimesMs: [0, 4_200] }),
-    '80-plies': buildGame({ thinkTimesMs: generateThinkTimesMs(80, 500, 11_000) }),
+    '80-plies': buildGame({ thinkTimesMs: generateThinkTimesMs(createRandom(1), 80, 500, 11_000) }),
     '300-plies': buildGame({
       whiteName: 'Maximilian',
       controlSnapshot: classicalControl,
-      thinkTimesMs: generateThinkTimesMs(300, 2_000, 140_000),
+      thinkTimesMs: generateThinkTimesMs(createRandom(1), 300, 2_000, 140_000),
     }),
-    outlier: buildGame({ thinkTimesMs: generateThinkTimesMs(60, 500, 2_500).with(28, 150_000) }),
+    outlier: buildGame({
+      thinkTimesMs: generateThinkTimesMs(createRandom(1), 60, 500, 2_500).with(28, 150_000),
+    }),
     flag: buildGame({
       termination: 'flag',
-      thinkTimesMs: [...generateThinkTimesMs(41, 500, 15_000), 180_000],
+      thinkTimesMs: [...generateThinkTimesMs(createRandom(1), 41, 500, 15_000), 180_000],
     }),
     'missing-readings': removeReadings(BLITZ_GAME, (ply) => (ply > 30 && ply < 49) || ply === 9),
   };

@@ -57,19 +57,26 @@ function buildHeader(context: ReportContext, data: GameReportData): Html {
 export function buildGameReport(context: ReportContext, data: GameReportData): string {
   const { game, board, names } = data;
   const frames = buildReplayFrames(game);
+  const statsCard = buildStatsCard(context, data);
+  // Without a board the first column is the shorter one, so it takes the statistics.
+  const firstColumn = [
+    buildReplayCard(context, data, frames),
+    !board && statsCard,
+    buildVerdictCard(context, data),
+  ];
+  const secondColumn = [
+    board && statsCard,
+    buildMoveTimeCard(context, data),
+    buildTimeLeftCard(context, data),
+  ];
   return buildReportDocument(context, {
     title: `${names.white} ${describeScore(game.result)} ${names.black}`,
     styles: GAME_REPORT_STYLES,
     script: REPLAY_SCRIPT,
     body: html`${board && buildBoardDefinitions()} ${buildHeader(context, data)}
       <div class="columns">
-        <div class="stack">
-          ${buildReplayCard(context, data, frames)} ${buildVerdictCard(context, data)}
-        </div>
-        <div class="stack">
-          ${buildStatsCard(context, data)} ${buildMoveTimeCard(context, data)}
-          ${buildTimeLeftCard(context, data)}
-        </div>
+        <div class="stack">${firstColumn}</div>
+        <div class="stack">${secondColumn}</div>
         ${buildLongestThinkCards(context, data, frames)}
       </div>
       ${buildMoveListCard(context, data)}`,

@@ -23,7 +23,7 @@ button:enabled:active { opacity: 0.65; }
 #controls svg { stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
 #controls #play, #controls #pause { width: 56px; height: 56px; padding: 17px; background: var(--accent); color: var(--onAccent); fill: currentColor; }
 g.selected { display: inline; }
-.stats { table-layout: fixed; }
+.stats { flex-grow: 1; table-layout: fixed; }
 .stats tr > :nth-child(2) { text-align: center; }
 .stats tr > :last-child { text-align: end; }
 .tiles { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 8px; }
@@ -34,14 +34,20 @@ g.selected { display: inline; }
 .tiles bdi { font-weight: 600; }
 .moves { padding: 0; columns: 250px; column-gap: 32px; column-rule: 1px solid var(--border); list-style: none; }
 .moves li { display: grid; grid-template-columns: 32px 1fr 1fr; align-items: center; break-inside: avoid; }
-.moves button { display: flex; align-items: baseline; justify-content: space-between; gap: 4px; padding: 6px 8px; border-radius: 8px; font-size: 14px; font-weight: 600; white-space: nowrap; }
+.moves button { display: flex; align-items: baseline; gap: 6px; padding: 6px 8px; border-radius: 8px; font-size: 14px; font-weight: 600; white-space: nowrap; }
 .moves bdi { font-size: 12px; font-weight: 400; }
+.moves .player + bdi { color: inherit; font-size: 13px; }
+.moves .player { gap: 0; }
+.moves.times { columns: 150px; column-gap: 16px; }
+.moves.times li { grid-template-columns: 28px 1fr 1fr; }
+.moves.times button { gap: 4px; padding-inline: 4px; }
 .moves .selected { background: var(--accentContainer); }
 @media (pointer: coarse) { .moves button { padding-block: 12px; } }
 @media print {
   #controls, g.selected { display: none; }
   .card:has(.moves) { break-inside: auto; }
   .moves { columns: 3; column-gap: 16px; }
-  .moves button { padding: 2px 4px; background: none; font-size: 12px; }
+  .moves button { padding: 2px 4px; font-size: 12px; }
+  .moves .selected { background: none; }
   .moves .muted { font-size: 10px; }
 }`;

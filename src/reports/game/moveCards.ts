@@ -6,7 +6,7 @@ import { type Html, html } from '../html';
 import type { ReportContext } from '../reportContext';
 import { buildBoardMarkup, listSprites } from './boardMarkup';
 import type { GameReportData } from './gameReportData';
-import { buildCard } from './summaryCards';
+import { buildCard, buildPlayerMarkup } from './summaryCards';
 
 // The script enables each button that has a `data-ply` attribute.
 
@@ -40,12 +40,12 @@ export function buildLongestThinkCards(
   });
 }
 
-function buildMoveButton(
-  { formatters }: ReportContext,
-  { ply, san, thinkMs }: TimelineEntry,
-): Html {
+/** A press without a recorded move shows the color of its side instead. */
+function buildMoveButton({ formatters }: ReportContext, entry: TimelineEntry): Html {
+  const { ply, side, san, thinkMs } = entry;
   return html`<button data-ply="${ply}" disabled>
-    ${san} <bdi class="muted">${thinkMs !== null && formatters.formatThinkTime(thinkMs)}</bdi>
+    ${san ?? buildPlayerMarkup(side, '')}
+    <bdi class="muted">${thinkMs !== null && formatters.formatThinkTime(thinkMs)}</bdi>
   </button>`;
 }
 
@@ -63,9 +63,10 @@ export function buildMoveListCard(context: ReportContext, { game }: GameReportDa
   if (rows.length === 0) {
     return null;
   }
+  const className = game.sanMoves.length > 0 ? 'moves' : 'moves times';
   return buildCard(
     context.t('gameDetail.stats.moves'),
-    html`<ol class="moves" dir="ltr">
+    html`<ol class="${className}" dir="ltr">
       ${rows}
     </ol>`,
   );
