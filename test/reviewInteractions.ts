@@ -13,6 +13,8 @@ export async function renderGame(game: Game, { subpath = '', ...options } = {}) 
     initialUrl: `/games/${game.id}${subpath}`,
     ...options,
   });
+  // Completes the queries that start only after the game has loaded.
+  await advanceTime(0);
   return { ...app, readSavedGame: async () => (await getGame(app.database, game.id))?.game };
 }
 

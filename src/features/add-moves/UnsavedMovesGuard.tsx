@@ -8,10 +8,14 @@ import { DiscardChangesSheet } from '../../ui/sheets/DiscardChangesSheet';
 export function UnsavedMovesGuard({ hasUnsavedMoves }: { hasUnsavedMoves: boolean }) {
   const goBack = useGoBack();
   const [isConfirming, setIsConfirming] = useState(false);
-  const allowRemoval = usePreventRemove(hasUnsavedMoves, () => setIsConfirming(true));
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const allowRemoval = usePreventRemove(hasUnsavedMoves && !isDiscarded, () =>
+    setIsConfirming(true),
+  );
 
   function discardMoves() {
     setIsConfirming(false);
+    setIsDiscarded(true);
     allowRemoval();
     goBack();
   }

@@ -24,11 +24,11 @@ export function GameDetail({ record }: { record: GameRecord }) {
   const { t } = useTranslation();
   const { formatGameStart } = useFormatters();
   const detail = useGameDetail(record);
-  const { names, coaching, selectedPly, setSheetName } = detail;
+  const { names, coaching, selectedPly, changeSheet } = detail;
   const chartHandlers = { onSelectPly: detail.setSelectedPly, onOpenPly: detail.openPly };
   const header = (
     <StackHeader title={formatGameStart(game.startedAt)}>
-      <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => setSheetName('menu')} />
+      <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => changeSheet('menu')} />
     </StackHeader>
   );
   return (
@@ -51,7 +51,7 @@ export function GameDetail({ record }: { record: GameRecord }) {
         <MissingDataCard
           game={game}
           onAddMoves={detail.openAddMoves}
-          onChooseControl={() => setSheetName('control')}
+          onChooseControl={() => changeSheet('control')}
         />
         <StatsCard game={game} names={names} />
         <MoveTimeCard
@@ -68,12 +68,12 @@ export function GameDetail({ record }: { record: GameRecord }) {
         <VerdictCard verdicts={coaching.verdicts} names={names} />
         <BudgetResultsCard game={game} budgets={coaching.budgets} />
         <LongestThinkCards game={game} names={names} onOpenPly={detail.openPly} />
-        <NoteCard note={game.note} onEdit={() => setSheetName('note')} />
+        <NoteCard note={game.note} onEdit={() => changeSheet('note')} />
       </Screen>
       <GameSheets
         record={record}
         sheetName={detail.sheetName}
-        onChangeSheet={setSheetName}
+        onChangeSheet={changeSheet}
         onEditMoves={detail.openAddMoves}
       />
     </>

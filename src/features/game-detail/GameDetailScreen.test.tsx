@@ -202,7 +202,7 @@ describe('an imported game without a control', () => {
 
   async function chooseBlitzControl() {
     await pressButton('Choose a time control');
-    await pressControl('radio', 'Blitz 3+2');
+    await pressButton('Blitz 3+2');
   }
 
   it('shows the chosen control', async () => {
@@ -211,6 +211,16 @@ describe('an imported game without a control', () => {
     await chooseBlitzControl();
 
     expect(screen.getByText('Resignation · Blitz 3+2')).toBeVisible();
+  });
+
+  it('withdraws Undo when another edit begins', async () => {
+    await renderGame(importedGame);
+    await chooseBlitzControl();
+
+    await pressButton('Add a note');
+    await pressButton('Cancel');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('is restored on Undo', async () => {

@@ -26,6 +26,12 @@ export function useGameDetail(record: GameRecord) {
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const [selectedPly, setSelectedPly] = useState<number | null>(null);
 
+  function changeSheet(nextSheetName: SheetName | null) {
+    // A pending Undo restores a whole record, which would also revert the edit that begins now.
+    if (nextSheetName !== null) showToast(null);
+    setSheetName(nextSheetName);
+  }
+
   function openReplay(ply?: number) {
     const params = { gameId: game.id, ...(ply === undefined ? {} : { ply }) };
     router.navigate({ pathname: '/games/[gameId]/replay', params });
@@ -51,7 +57,7 @@ export function useGameDetail(record: GameRecord) {
 
   function requestAnalysis() {
     if (isOnline) {
-      setSheetName('analysis');
+      changeSheet('analysis');
     } else {
       showToast({ message: t('common.offline') });
     }
@@ -61,7 +67,7 @@ export function useGameDetail(record: GameRecord) {
     names,
     coaching,
     sheetName,
-    setSheetName,
+    changeSheet,
     selectedPly,
     setSelectedPly,
     longestThinkPly: sortByThinkTime(buildTimeline(game))[0]?.ply,
