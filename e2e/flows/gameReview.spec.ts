@@ -23,13 +23,16 @@ test('a tap on a bar opens Replay at that move', async ({ page }) => {
 test('a vertical drag on a chart scrolls Game Detail', async ({ page }) => {
   const { chart, pointAboveMove20 } = await openMoveTimeChart(page);
   const session = await page.context().newCDPSession(page);
+  const { x, y } = pointAboveMove20;
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
-  await session.send('Input.synthesizeScrollGesture', {
-    ...pointAboveMove20,
-    yDistance: -300,
-    gestureSourceType: 'touch',
-  });
+  await sendTouch('touchStart', [{ x, y }]);
+  for (const distance of [20, 100, 200, 300]) {
+    await sendTouch('touchMove', [{ x, y: y - distance }]);
+  }
+  await sendTouch('touchEnd', []);
 
+  await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(y - 200);
   await expect(page).toHaveURL('/games/blitz');
-  expect((await chart.boundingBox()).y).toBeLessThan(pointAboveMove20.y - 200);
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { replayMoves } from '../../domain/game/buildMoves';
@@ -26,9 +26,11 @@ export function LongestThinkCards({ game, names, onOpenPly }: LongestThinkCardsP
     0,
     ...thinksBySide.flatMap(({ entries }) => entries.map(({ ply }) => ply)),
   );
+  // Replaying the moves is the slowest work of this screen, so it follows the first paint.
+  const replayedPlyCount = useDeferredValue(lastPly, 0);
   const moves = useMemo(
-    () => replayMoves(game.sanMoves.slice(0, lastPly)),
-    [game.sanMoves, lastPly],
+    () => replayMoves(game.sanMoves.slice(0, replayedPlyCount)),
+    [game.sanMoves, replayedPlyCount],
   );
 
   return thinksBySide.map((thinks) => (
