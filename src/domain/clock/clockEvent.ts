@@ -28,7 +28,7 @@ export interface StopEvent<Time = number | null> {
 }
 
 /** The clock of `side` began to run without a press: at the start or after a pause. */
-export interface ResumeEvent {
+interface ResumeEvent {
   type: 'resume';
   t: number;
   side: Side;
@@ -36,7 +36,7 @@ export interface ResumeEvent {
 }
 
 /** The remaining time of `side` changed by `deltaMs` to `clockMs`. */
-export interface AdjustEvent {
+interface AdjustEvent {
   type: 'adjust';
   t: number;
   side: Side;

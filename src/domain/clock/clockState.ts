@@ -2,7 +2,7 @@ import { type BySide, getMoveNumber, getPlySide, mapSides, type Side } from '../
 import { getDelayMs, getInitialMs, type TimeControl } from '../time-control/timeControl';
 import type { ClockEvent } from './clockEvent';
 
-export type ClockStatus = 'ready' | 'running' | 'paused' | 'flagged';
+type ClockStatus = 'ready' | 'running' | 'paused' | 'flagged';
 
 /** An immutable clock. Remaining time is derived from timestamps and never accumulated by ticks. */
 export interface ClockState {

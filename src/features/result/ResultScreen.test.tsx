@@ -150,6 +150,17 @@ it.each([
   expect(app.getPathname()).toMatch(expectedPathname);
 });
 
+it('closes when the game is deleted on Game Detail', async () => {
+  const app = await playResignedGame();
+  await pressButton('Review game');
+
+  await pressButton('More options');
+  await pressButton('Delete');
+  await advanceTime(1_000);
+
+  expect(app.getPathname()).toBe('/');
+});
+
 it('redirects to Home without a finished game', async () => {
   const app = await renderApp({ initialUrl: '/result' });
 
