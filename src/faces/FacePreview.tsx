@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../domain/clock/duration';
 import type { Side } from '../domain/game/side';
+import { LeftToRight } from '../ui/primitives/LeftToRight';
 import { useTheme } from '../ui/theme/theme';
 import type { ClockFace } from './clockFace';
 import { ClockHalf } from './ClockHalf';
@@ -62,7 +63,7 @@ const SampleControls = memo(function SampleControls({ face, width }: FacePreview
   const scale = width / PHONE.width;
   const size = PHONE.controlSize * scale;
   return (
-    <View style={[styles.controls, { paddingVertical: PHONE.controlMargin * scale }]}>
+    <LeftToRight style={[styles.controls, { paddingVertical: PHONE.controlMargin * scale }]}>
       {CONTROL_ICONS.map((icon, index) => (
         <FaceControl
           key={index}
@@ -73,7 +74,7 @@ const SampleControls = memo(function SampleControls({ face, width }: FacePreview
           isFilled={icon === Pause}
         />
       ))}
-    </View>
+    </LeftToRight>
   );
 });
 

@@ -5,7 +5,7 @@ import { Canvas } from '../shared/artwork/Canvas';
 import { RadialGradientPath } from '../shared/artwork/GradientPath';
 import { getNoise, isClearOfLabels } from '../shared/artwork/noise';
 import {
-  getBackdropPath,
+  getRectanglePath,
   getCirclePath,
   getPanelPath,
   joinSubpaths,
@@ -16,6 +16,16 @@ import type { HalfRegions } from '../shared/layout/halfRegions';
 
 const STAR_OPACITIES = [0.3, 0.55, 0.85];
 const AREA_PER_STAR = 4_000;
+
+const FULL_BLEED_NEBULAE = [
+  { centerX: '32%', centerY: '60%', radius: '60%' },
+  { centerX: '76%', centerY: '44%', radius: '44%' },
+] as const;
+/** These fade out inside the half, so that no edge shows beside the controls or the board. */
+const CONTAINED_NEBULAE = [
+  { centerX: '45%', centerY: '55%', radius: '45%' },
+  { centerX: '66%', centerY: '40%', radius: '34%' },
+] as const;
 
 function getStarsPath({ width, height }: Box, regions: HalfRegions, layerIndex: number): string {
   return joinSubpaths((width * height) / AREA_PER_STAR, (layerStarIndex) => {
@@ -28,15 +38,15 @@ function getStarsPath({ width, height }: Box, regions: HalfRegions, layerIndex: 
 
 export function CosmosArtwork({ geometry, regions, palette }: HalfAppearance) {
   const { digitSurface, secondaryAccent = digitSurface } = palette;
-  const backdropPath = getBackdropPath(geometry);
+  const backdropPath = getRectanglePath(geometry.bounds);
+  const [mainNebula, secondaryNebula] =
+    geometry.layout === 'portrait' ? FULL_BLEED_NEBULAE : CONTAINED_NEBULAE;
   return (
     <Canvas box={geometry.bounds}>
       <StripeFill path={getPanelPath(geometry.panel)} />
       <RadialGradientPath
         path={backdropPath}
-        centerX="32%"
-        centerY="60%"
-        radius="60%"
+        {...mainNebula}
         stops={[
           [0, digitSurface],
           [1, digitSurface, 0],
@@ -44,9 +54,7 @@ export function CosmosArtwork({ geometry, regions, palette }: HalfAppearance) {
       />
       <RadialGradientPath
         path={backdropPath}
-        centerX="76%"
-        centerY="44%"
-        radius="44%"
+        {...secondaryNebula}
         stops={[
           [0, secondaryAccent],
           [1, secondaryAccent, 0],

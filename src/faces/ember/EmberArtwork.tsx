@@ -80,6 +80,15 @@ export function EmberArtwork({ geometry, regions, palette, isHighlighted }: Half
         ))}
         <Path d={getRidgePath(glow, bounds)} fill="#120706" />
       </ClipGroup>
+      {geometry.layout !== 'portrait' && (
+        <Path
+          d={backdropPath}
+          fill="none"
+          stroke={digitSurface}
+          strokeOpacity={0.7}
+          strokeWidth={1.5}
+        />
+      )}
     </Canvas>
   );
 }

@@ -34,7 +34,12 @@ export const HERO_FACE: ClockFace = {
   control: { backgroundColor: '#2A2A3A', iconColor: BURST_COLOR },
   digitOutlines: fontData.digits,
   labelStyle: {
-    font: { family: 'Bangers_400Regular', source: Bangers_400Regular, ...fontData.metrics },
+    font: {
+      family: 'Bangers_400Regular',
+      source: Bangers_400Regular,
+      isCapitalsOnly: true,
+      ...fontData.metrics,
+    },
     fontSize: 19,
     letterSpacing: 1,
   },

@@ -23,7 +23,12 @@ export const ROYAL_FACE: ClockFace = {
   control: { backgroundColor: '#1B1F4D', iconColor: '#E4C478' },
   digitOutlines: fontData.digits,
   labelStyle: {
-    font: { family: 'Cinzel_600SemiBold', source: Cinzel_600SemiBold, ...fontData.metrics },
+    font: {
+      family: 'Cinzel_600SemiBold',
+      source: Cinzel_600SemiBold,
+      isCapitalsOnly: true,
+      ...fontData.metrics,
+    },
     fontSize: 16,
     letterSpacing: 1.2,
     isCentered: true,

@@ -17,7 +17,7 @@ export interface HalfPalette {
   /** Each face's artwork decides what the accents color. */
   accent: string;
   secondaryAccent?: string;
-  /** The color of diagonal stripes over `digitSurface`. */
+  /** The color of the diagonal stripes of color-blind mode. */
   stripes?: string;
 }
 

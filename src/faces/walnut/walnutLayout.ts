@@ -8,7 +8,12 @@ import {
   trimBox,
 } from '../shared/layout/box';
 import type { HalfGeometry } from '../shared/layout/halfGeometry';
-import { FOOTER_HEIGHT, type HalfRegions, HEADER_HEIGHT } from '../shared/layout/halfRegions';
+import {
+  FOOTER_HEIGHT,
+  type HalfRegions,
+  HEADER_HEIGHT,
+  TWO_LINE_HEADER_HEIGHT,
+} from '../shared/layout/halfRegions';
 
 /** The dial is drawn around the origin with this outer radius, then scaled into its box. */
 export const DIAL_RADIUS = 134;
@@ -67,10 +72,10 @@ export function getWalnutParts({ frame, shape, layout }: HalfGeometry): WalnutPa
       ),
     };
   }
-  const content = trimBox(insetBox(frame, 16, 0), { top: 12 });
-  const headerHeight = shape === 'column' ? FOOTER_HEIGHT : HEADER_HEIGHT;
+  const content = trimBox(insetBox(frame, 16, 0), { top: 14, bottom: 4 });
+  const headerHeight = shape === 'column' ? TWO_LINE_HEADER_HEIGHT : HEADER_HEIGHT;
   return {
-    header: sliceTop(content, HEADER_HEIGHT),
+    header: sliceTop(content, headerHeight),
     footer: sliceBottom(content, FOOTER_HEIGHT),
     ...stackDialOnPlate(
       trimBox(content, { top: headerHeight, bottom: FOOTER_HEIGHT }),

@@ -23,7 +23,7 @@ export function Canvas({ box, isOverlay = false, testID, children }: CanvasProps
   return (
     <View
       testID={testID}
-      style={[styles.layer, isOverlay && styles.overlay, { start: x * scale, top: y * scale }]}
+      style={[styles.layer, isOverlay && styles.overlay, { left: x * scale, top: y * scale }]}
     >
       <Svg width={width * scale} height={height * scale} viewBox={`${x} ${y} ${width} ${height}`}>
         {children}

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { useTheme } from '../../../ui/theme/theme';
 import { getTextStyle } from '../../../ui/theme/typography';
 import { useHalf } from '../halfContext';
-import { canDrawText, type LabelStyle } from './labelStyle';
+import { canDrawText, isCaseSensitive, type LabelStyle } from './labelStyle';
 
 const DEFAULT_FONT_SIZE = 16;
 const MIN_LINE_HEIGHT_RATIO = 1.3;
@@ -56,7 +56,7 @@ export function FaceText({
       style={[
         styles.text,
         isCentered && styles.centered,
-        face.labelStyle.isUppercase && styles.uppercase,
+        face.labelStyle.isUppercase && !isCaseSensitive(children) && styles.uppercase,
         faceFontStyle ?? uiFontStyle,
         { color: color ?? palette.label },
       ]}

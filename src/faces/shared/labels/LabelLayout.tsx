@@ -25,7 +25,7 @@ interface LabelRegionProps {
 export function LabelRegion({ box, justifyContent, children }: LabelRegionProps) {
   const { scale } = useHalf().geometry;
   const position = {
-    start: box.x * scale,
+    left: box.x * scale,
     top: (box.y - OVERFLOW_HEIGHT) * scale,
     width: box.width * scale,
     height: (box.height + 2 * OVERFLOW_HEIGHT) * scale,

@@ -5,6 +5,8 @@ export interface FaceFont {
   /** Ascent plus descent, in ems. A phone clips glyphs in a shorter line. */
   lineHeightRatio: number;
   codePointRanges: readonly { first: number; last: number }[];
+  /** True when the font draws lowercase letters as capitals. */
+  isCapitalsOnly?: boolean;
 }
 
 export interface LabelStyle {
@@ -18,10 +20,19 @@ export interface LabelStyle {
   isCentered?: boolean;
 }
 
-/** Returns whether `font` has a glyph for every character of `text`. */
-export function canDrawText(font: Pick<FaceFont, 'codePointRanges'>, text: string): boolean {
-  return Array.from(text).every((character) => {
-    const codePoint = character.codePointAt(0) ?? 0;
-    return font.codePointRanges.some(({ first, last }) => first <= codePoint && codePoint <= last);
-  });
+/** Case has a meaning in move notation: `bxc3` is a pawn's capture and `Bxc3` a bishop's. */
+export function isCaseSensitive(text: string): boolean {
+  return /[a-h][1-8]/.test(text);
+}
+
+function hasGlyph(font: FaceFont, character: string): boolean {
+  const codePoint = character.codePointAt(0) ?? 0;
+  return font.codePointRanges.some(({ first, last }) => first <= codePoint && codePoint <= last);
+}
+
+export function canDrawText(font: FaceFont, text: string): boolean {
+  if (font.isCapitalsOnly && isCaseSensitive(text)) {
+    return false;
+  }
+  return Array.from(text).every((character) => hasGlyph(font, character));
 }

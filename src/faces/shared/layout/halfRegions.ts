@@ -11,6 +11,7 @@ export interface HalfRegions {
 }
 
 export const HEADER_HEIGHT = 30;
+export const TWO_LINE_HEADER_HEIGHT = 42;
 export const FOOTER_HEIGHT = 46;
 const REGION_GAP = 8;
 const ROW_LABEL_FRACTION = 0.4;
@@ -36,21 +37,25 @@ function splitRow(content: Box, gaugeHeight: number): HalfRegions {
   return { header, gauge, digits: trimBox(timeBox, { bottom: gauge.height + REGION_GAP }) };
 }
 
-function splitColumn(content: Box, gaugeHeight: number): HalfRegions {
-  const header = sliceTop(content, HEADER_HEIGHT);
+function splitColumn(content: Box, headerHeight: number, gaugeHeight: number): HalfRegions {
+  const header = sliceTop(content, headerHeight);
   const footer = sliceBottom(content, FOOTER_HEIGHT);
-  const timeBox = trimBox(content, { top: HEADER_HEIGHT + REGION_GAP, bottom: FOOTER_HEIGHT });
+  const timeBox = trimBox(content, { top: headerHeight + REGION_GAP, bottom: FOOTER_HEIGHT });
   if (gaugeHeight === 0) {
     return { header, footer, digits: insetBox(timeBox, 4, REGION_GAP) };
   }
-  const gauge = sliceBottom(timeBox, gaugeHeight);
+  const gauge = sliceBottom(trimBox(timeBox, { bottom: REGION_GAP / 2 }), gaugeHeight);
   const digits = insetBox(trimBox(timeBox, { bottom: gaugeHeight + REGION_GAP }), 0, REGION_GAP);
   return { header, footer, gauge, digits };
 }
 
 /** Divides `content` among the labels, the digits and a horizontal gauge of `gaugeHeight`. */
 export function splitContent(content: Box, shape: HalfShape, gaugeHeight = 0): HalfRegions {
-  return shape === 'row' ? splitRow(content, gaugeHeight) : splitColumn(content, gaugeHeight);
+  if (shape === 'row') {
+    return splitRow(content, gaugeHeight);
+  }
+  const headerHeight = shape === 'full' ? HEADER_HEIGHT : TWO_LINE_HEADER_HEIGHT;
+  return splitColumn(content, headerHeight, gaugeHeight);
 }
 
 /** Returns the part of `box` that is clear of its rounded corners. */

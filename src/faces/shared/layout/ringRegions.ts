@@ -1,12 +1,17 @@
 import { getCenteredBox, getInscribedSquare, insetBox } from './box';
 import type { HalfGeometry } from './halfGeometry';
-import { FOOTER_HEIGHT, getPanelRegions, type HalfRegions, HEADER_HEIGHT } from './halfRegions';
+import {
+  FOOTER_HEIGHT,
+  getPanelRegions,
+  type HalfRegions,
+  HEADER_HEIGHT,
+  TWO_LINE_HEADER_HEIGHT,
+} from './halfRegions';
 
 /** The diameter inside the ring, as a fraction of the `gauge` square. */
 const INNER_DIAMETER_FRACTION = 0.83;
 const ROW_GAUGE_HEIGHT_FRACTION = 0.38;
-const TWO_LINE_HEIGHT = 42;
-const LABEL_GAP = 7;
+const LABEL_GAP = 10;
 
 /**
  * Returns the regions of a face that surrounds its digits with a ring. `gauge` is the square around
@@ -26,7 +31,7 @@ export function getRingRegions(geometry: HalfGeometry): HalfRegions {
     return { ...getPanelRegions(geometry), gauge, digits };
   }
 
-  const labelBox = getCenteredBox(gauge, innerDiameter * 0.68, TWO_LINE_HEIGHT);
+  const labelBox = getCenteredBox(gauge, innerDiameter * 0.68, TWO_LINE_HEADER_HEIGHT);
   return {
     gauge,
     digits,
