@@ -11,6 +11,9 @@ const LOOKS = STATES.flatMap((state) =>
   [false, true].map((isColorBlind) => ({ state, isColorBlind })),
 );
 
+/** Walnut stripes only the plate of its digits. Hero's text has a box or an outline of its own. */
+const TEXT_CLEAR_OF_STRIPES = { walnut: ['label'], hero: ['label', 'digits'] };
+
 /** Halves of a 320 pt phone, a phone with a notch and a tablet, in each layout. */
 const HALVES = [
   { layout: 'portrait', width: 320, height: 250, insets: {} },
@@ -44,9 +47,10 @@ function getContrastRatio(firstColor, secondColor) {
 }
 
 function findLowContrastLooks(face, foregroundKey, backgroundKey) {
+  const isOnStripes = !TEXT_CLEAR_OF_STRIPES[face.id]?.includes(foregroundKey);
   return LOOKS.filter(({ state, isColorBlind }) => {
     const palette = getHalfPalette(face.palettes, state, isColorBlind);
-    const backgrounds = [palette[backgroundKey], palette.stripes ?? palette[backgroundKey]];
+    const backgrounds = [palette[backgroundKey], isOnStripes && palette.stripes].filter(Boolean);
     return !backgrounds.every(
       (color) => getContrastRatio(palette[foregroundKey], color) >= MIN_CONTRAST_RATIO,
     );
