@@ -13,7 +13,6 @@ interface FaceControlProps {
   isFilled?: boolean;
   isPressed?: boolean;
   isDisabled?: boolean;
-  isSelected?: boolean;
 }
 
 /** Draws a control button in the colors of `face`. The caller handles its touches and labels it. */
@@ -25,13 +24,10 @@ export function FaceControl({
   isFilled = false,
   isPressed = false,
   isDisabled = false,
-  isSelected = false,
 }: FaceControlProps) {
-  const { control } = face;
+  const { backgroundColor, iconColor, isSquare } = face.control;
   const size = Math.min(width, height);
-  const backgroundColor = isSelected ? control.iconColor : control.backgroundColor;
-  const iconColor = isSelected ? control.backgroundColor : control.iconColor;
-  const borderRadius = control.isSquare ? size / 16 : size / 2;
+  const borderRadius = isSquare ? size / 16 : size / 2;
   return (
     <View
       aria-hidden
