@@ -17,7 +17,8 @@ import {
 
 /** The dial is drawn around the origin with this outer radius, then scaled into its box. */
 export const DIAL_RADIUS = 134;
-const PLATE = { maxWidth: 196, height: 62, dialGap: 7 };
+const PLATE = { maxWidth: 196, height: 62 };
+const DIAL_GAP = 7;
 const SHORT_FOOTER_HEIGHT = 38;
 
 interface WalnutParts {
@@ -30,9 +31,9 @@ interface WalnutParts {
 function getRowParts(frame: Box): WalnutParts {
   const content = insetBox(frame, 14, 6);
   const header = { ...content, width: content.width * 0.3 };
-  const diameter = Math.min(content.height, content.width * 0.27);
-  const dialColumn = { ...trimBox(content, { left: header.width }), width: diameter };
-  const plateColumn = trimBox(content, { left: header.width + diameter + 6 });
+  const diameter = Math.min(content.height, content.width * 0.25);
+  const dialColumn = { ...trimBox(content, { left: header.width + DIAL_GAP }), width: diameter };
+  const plateColumn = trimBox(content, { left: header.width + diameter + 2 * DIAL_GAP });
   return {
     header,
     dial: getCenteredBox(dialColumn, diameter),
@@ -46,7 +47,7 @@ function getRowParts(frame: Box): WalnutParts {
 
 /** Centers the dial, with the plate under it, in `area`. */
 function stackDialOnPlate(area: Box, maxDiameter: number): Pick<WalnutParts, 'dial' | 'plate'> {
-  const plateExtent = PLATE.height + PLATE.dialGap;
+  const plateExtent = PLATE.height + DIAL_GAP;
   const diameter = Math.min(maxDiameter, area.height - plateExtent);
   const stack = getCenteredBox(area, diameter, diameter + plateExtent);
   const plateWidth = Math.min(PLATE.maxWidth, area.width);

@@ -1,5 +1,7 @@
-import { containsPoint, type Point } from '../layout/box';
+import { containsPoint, insetBox, type Point } from '../layout/box';
 import type { HalfRegions } from '../layout/halfRegions';
+
+const LABEL_MARGIN = 5;
 
 /** Returns a repeatable pseudo-random number in 0..1. Each `channel` is an independent sequence. */
 export function getNoise(index: number, channel: number): number {
@@ -9,5 +11,5 @@ export function getNoise(index: number, channel: number): number {
 
 /** A star or a spark among the labels would look like punctuation. */
 export function isClearOfLabels(point: Point, { header, footer = header }: HalfRegions): boolean {
-  return !containsPoint(header, point) && !containsPoint(footer, point);
+  return ![header, footer].some((box) => containsPoint(insetBox(box, -LABEL_MARGIN), point));
 }
