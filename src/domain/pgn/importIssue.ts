@@ -8,6 +8,7 @@ import type { PgnGame } from './pgnGame';
 import type { GameHeader } from './tags/readGameHeader';
 
 const STANDARD_VARIANT = /^(?:standard|chess|normal|classical|from position|\?|)$/i;
+const COMMON_TAG_NAMES = ['Event', 'Site', 'Date', 'Round', 'White', 'Black', 'FEN', 'Variant'];
 const POSSIBLE_FIRST_MOVE = /^N?(?:[a-h][12]-?)?[a-h][34]$/;
 
 export type SkipReason =
@@ -40,7 +41,7 @@ export type TruncatedGame = GameReference & Truncation;
 
 /** Text between games, and a file of another format, can contain words that resemble moves. */
 export function isChessGame({ tags, sanMoves }: PgnGame): boolean {
-  const hasTagSection = Object.keys(tags).some((name) => name !== 'Result');
+  const hasTagSection = COMMON_TAG_NAMES.some((name) => name in tags);
   return hasTagSection || POSSIBLE_FIRST_MOVE.test(sanMoves[0] ?? '');
 }
 

@@ -54,7 +54,7 @@ export function PreviewSheet({
       <CountTiles
         tiles={[
           { count: candidates.length, label: t('backup.newGames') },
-          { count: duplicateCount, label: t('backup.existingGames') },
+          { count: duplicateCount, label: t('pgn.duplicates') },
           { count: skippedGames.length - duplicateCount, label: t('pgn.skipped') },
         ]}
       />

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportReport } from '../../state/pgn/importGames';
@@ -8,7 +9,13 @@ import { MessageView } from '../../ui/screen/MessageView';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ArchiveFullNotice } from './ArchiveFullNotice';
 
-export function ReportSummary({ report }: { report: ImportReport }) {
+export function ReportSummary({
+  report,
+  children,
+}: {
+  report: ImportReport;
+  children?: ReactNode;
+}) {
   const { t } = useTranslation();
   const { importedCount, unknownControlCount, skippedGames } = report;
   const title =
@@ -16,6 +23,7 @@ export function ReportSummary({ report }: { report: ImportReport }) {
   useAnnouncement(title);
   return (
     <MessageView icon={importedCount > 0 ? Check : FileX} title={title}>
+      {children}
       <ArchiveFullNotice skippedGames={skippedGames} />
       {unknownControlCount > 0 && (
         <Notice

@@ -6,6 +6,7 @@ import { Button } from '../../ui/primitives/Button';
 import { ButtonRow } from '../../ui/primitives/ButtonRow';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
+import { ImportedGames } from './ImportedGames';
 import { IssueList } from './IssueList';
 import { ReportSummary } from './ReportSummary';
 
@@ -18,7 +19,6 @@ export function ReportView({ report, onImportMore }: ReportViewProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const hasIssues = report.truncatedGames.length + report.skippedGames.length > 0;
-  const summary = <ReportSummary report={report} />;
   return (
     <Screen
       header={<StackHeader title={t('pgn.title')} />}
@@ -30,7 +30,13 @@ export function ReportView({ report, onImportMore }: ReportViewProps) {
         </ButtonRow>
       }
     >
-      {hasIssues ? <IssueList report={report} header={summary} /> : summary}
+      {hasIssues ? (
+        <IssueList report={report} header={<ReportSummary report={report} />} />
+      ) : (
+        <ReportSummary report={report}>
+          <ImportedGames gameIds={report.sampleGameIds} />
+        </ReportSummary>
+      )}
     </Screen>
   );
 }

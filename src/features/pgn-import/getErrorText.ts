@@ -3,7 +3,8 @@ import type { TFunction } from 'i18next';
 import { MAX_PGN_MEGABYTES } from '../../domain/pgn/importLimits';
 import type { PgnErrorCode } from '../../state/pgn/usePgnImport';
 
-export const EXAMPLE_MOVETEXT = '1. e4 e5 2. Nf3';
+const NO_BREAK_SPACE = '\u00a0';
+export const EXAMPLE_MOVETEXT = '1. e4 e5 2. Nf3'.replaceAll(' ', NO_BREAK_SPACE);
 
 export function getErrorText(t: TFunction, code: PgnErrorCode): { title: string; message: string } {
   switch (code) {

@@ -8,9 +8,13 @@ import { saveGame } from '../../storage/games/gameRepository';
 import type { ImportContext } from './importContext';
 import type { ImportPreview } from './previewImport';
 
+const SAMPLE_GAME_COUNT = 3;
+
 export interface ImportReport {
   /** Includes `truncatedGames`. */
   importedCount: number;
+  /** The ids of the first few imported games. */
+  sampleGameIds: string[];
   unknownControlCount: number;
   truncatedGames: TruncatedGame[];
   skippedGames: SkippedGame[];
@@ -19,6 +23,7 @@ export interface ImportReport {
 export function createEmptyReport({ skippedGames }: ImportPreview): ImportReport {
   return {
     importedCount: 0,
+    sampleGameIds: [],
     unknownControlCount: 0,
     truncatedGames: [],
     skippedGames: [...skippedGames],
@@ -55,6 +60,7 @@ export async function importGames(
     await saveGame(transaction, { game, board });
     importedIndex.addGame(header, sanMoves);
     report.importedCount += 1;
+    if (report.importedCount <= SAMPLE_GAME_COUNT) report.sampleGameIds.push(game.id);
     if (game.controlSnapshot === null) report.unknownControlCount += 1;
     const truncation = findTruncation(pgnGame, sanMoves.length);
     if (truncation) report.truncatedGames.push({ gameNumber, header, ...truncation });

@@ -4,6 +4,7 @@ import { buildGame } from '../../../test/builders/buildGame';
 import { buildPgnText } from '../../../test/builders/buildPgn';
 import { importPgnText, listSavedRecords } from '../../../test/builders/importPgnText';
 import { openTestDatabase } from '../../../test/fakes/sqlJsDatabase';
+import { createRandom } from '../../../test/generators/random';
 import { createGameRecord } from '../../domain/game/gameRecord';
 import { gameSchema } from '../../domain/game/gameSchema';
 import { writePgn } from '../../domain/pgn/writePgn';
@@ -63,6 +64,15 @@ it('saves only games with legal moves that a backup accepts', async () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+it('finds no game in a megabyte of random bytes', async () => {
+  const random = createRandom(PROPERTY_OPTIONS.seed);
+  const bytes = Buffer.from(Array.from({ length: 1_000_000 }, () => random.getInteger(0, 255)));
+
+  const report = await importPgnText(await openTestDatabase(), bytes.toString('latin1'));
+
+  expect(report).toMatchObject({ importedCount: 0, skippedGames: [] });
 });
 
 // At this size, quadratic work exceeds the test timeout.

@@ -26,7 +26,8 @@ function listDistinctControls(customControls: readonly TimeControl[]): TimeContr
     allControls.map((control) => [formatControlNotation(control), control]),
   );
   return [...controlsByNotation.values()].sort(
-    (left, right) => left.white.baseMs - right.white.baseMs,
+    ({ white: left }, { white: right }) =>
+      left.baseMs - right.baseMs || left.additionalPeriods.length - right.additionalPeriods.length,
   );
 }
 
