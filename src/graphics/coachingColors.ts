@@ -5,12 +5,12 @@ export const VERDICT_COLORS = {
   flagged: { tone: 'negative', fill: 'negativeFill' },
 } as const;
 
-/** A calendar day by heat level: the opacity of its `positive` fill, and its text color. */
+/** A calendar day by heat level: `positive` is drawn at `opacity` over `baseColor`. */
 export const HEAT_STYLES = [
-  { opacity: 0, textColor: 'textMuted' },
-  { opacity: 0.18, textColor: 'text' },
-  { opacity: 0.45, textColor: 'text' },
-  { opacity: 1, textColor: 'onPositive' },
+  { baseColor: 'background', opacity: 0, textColor: 'textMuted' },
+  { baseColor: 'positiveContainer', opacity: 0.06, textColor: 'text' },
+  { baseColor: 'positiveContainer', opacity: 0.38, textColor: 'text' },
+  { baseColor: 'positiveContainer', opacity: 1, textColor: 'onPositive' },
 ] as const;
 
 /** The palette colors of each part of a result bar. */

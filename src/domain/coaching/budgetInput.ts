@@ -4,7 +4,7 @@ import { type Budget, type BudgetLimit, budgetSchema } from './budget';
 /** The text of the editor's fields, as typed. */
 export type BudgetInput = Record<keyof BudgetLimit, string>;
 
-type BudgetInputError = 'invalidPercent' | 'invalidMove' | 'duplicateMove';
+type BudgetInputError = 'outOfRange' | 'duplicateMove';
 
 interface ParsedBudgetInput {
   /** Null when there is an error. */
@@ -45,8 +45,8 @@ export function parseBudgetInput(
     return { limit: { byMove, maxPctOfBase }, errors: {} };
   }
   const errors: ParsedBudgetInput['errors'] = {};
-  if (maxPctOfBase === undefined) errors.maxPctOfBase = 'invalidPercent';
-  if (byMove === undefined) errors.byMove = 'invalidMove';
+  if (maxPctOfBase === undefined) errors.maxPctOfBase = 'outOfRange';
+  if (byMove === undefined) errors.byMove = 'outOfRange';
   if (isDuplicate) errors.byMove = 'duplicateMove';
   return { limit: null, errors };
 }

@@ -16,10 +16,9 @@ import { SPACING } from '../../ui/theme/tokens';
 import { useBudgetForm } from './useBudgetForm';
 
 const FIELDS = [
-  { name: 'maxPctOfBase', labelKey: 'budgets.percentField' },
-  { name: 'byMove', labelKey: 'budgets.moveField' },
+  { name: 'maxPctOfBase', labelKey: 'budgets.percentField', maximum: MAX_BUDGET_PCT },
+  { name: 'byMove', labelKey: 'budgets.moveField', maximum: MAX_BUDGET_MOVE },
 ] as const;
-const BOUNDS = { maxPercent: MAX_BUDGET_PCT, maxMove: MAX_BUDGET_MOVE };
 
 interface BudgetEditorSheetProps {
   /** Null creates a budget. */
@@ -45,7 +44,7 @@ export function BudgetEditorSheet({ budget, overview, onClose }: BudgetEditorShe
       onClose={onClose}
     >
       <View style={styles.row}>
-        {FIELDS.map(({ name, labelKey }) => (
+        {FIELDS.map(({ name, labelKey, maximum }) => (
           <View key={name} style={styles.field}>
             <View style={styles.row}>
               <NumberField
@@ -55,7 +54,9 @@ export function BudgetEditorSheet({ budget, overview, onClose }: BudgetEditorShe
                 isInvalid={errors[name] !== undefined}
               />
             </View>
-            <FieldError message={errors[name] && t(`budgets.errors.${errors[name]}`, BOUNDS)} />
+            <FieldError
+              message={errors[name] && t(`budgets.errors.${errors[name]}`, { maximum })}
+            />
           </View>
         ))}
       </View>

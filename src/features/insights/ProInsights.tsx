@@ -6,16 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import type { TimeCoachChoice } from '../../state/coaching/insightsQueries';
 import { useExportInsights } from '../../state/coaching/useExportInsights';
 import { useInsightsPlayer } from '../../state/coaching/useInsightsPlayer';
-import { INSIGHTS_TABS, type InsightsTab } from '../../ui/coaching/insightsTabs';
+import type { InsightsTab } from '../../ui/coaching/insightsTabs';
 import { PlayerPicker } from '../../ui/coaching/PlayerPicker';
 import { IconButton } from '../../ui/primitives/IconButton';
-import { SegmentedControl } from '../../ui/primitives/SegmentedControl';
 import { QueryContent } from '../../ui/screen/QueryContent';
 import { Screen } from '../../ui/screen/Screen';
 import { TabHeader } from '../../ui/screen/TabHeader';
-import { SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
 import { CalendarTab } from './calendar/CalendarTab';
 import { EmptyTab } from './EmptyTab';
+import { InsightsTabBar } from './InsightsTabBar';
 import { HeadToHeadTab } from './scores/HeadToHeadTab';
 import { OpeningsTab } from './scores/OpeningsTab';
 import { TabScrollView } from './TabScrollView';
@@ -74,15 +73,7 @@ export function ProInsights() {
 
   return (
     <Screen hasTabBar isScrollable={false} header={header}>
-      <View style={styles.tabs}>
-        <SegmentedControl
-          label={t('app.tabs.insights')}
-          optionRole="tab"
-          options={INSIGHTS_TABS.map((value) => ({ value, label: t(`insights.tabs.${value}`) }))}
-          selectedValue={tab}
-          onSelect={setTab}
-        />
-      </View>
+      <InsightsTabBar tab={tab} onSelect={setTab} />
       <QueryContent query={playersQuery}>{renderTab}</QueryContent>
     </Screen>
   );
@@ -90,5 +81,4 @@ export function ProInsights() {
 
 const styles = StyleSheet.create({
   playerPicker: { flexShrink: 1, maxWidth: MAX_PLAYER_PICKER_WIDTH },
-  tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

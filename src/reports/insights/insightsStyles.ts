@@ -10,8 +10,8 @@ const OUTCOME_RULES = Object.entries(OUTCOME_COLORS).map(
     `.${outcome} { background-color: ${getCssColor(fill)}; color: ${getCssColor(text)}; }`,
 );
 const HEAT_RULES = HEAT_STYLES.map(
-  ({ opacity, textColor }, heatLevel) =>
-    `.heat-${heatLevel} { color: ${getCssColor(textColor)}; background: color-mix(in srgb, var(--positive) ${opacity * 100}%, var(--background)); }`,
+  ({ baseColor, opacity, textColor }, heatLevel) =>
+    `.heat-${heatLevel} { color: ${getCssColor(textColor)}; background: color-mix(in srgb, var(--positive) ${opacity * 100}%, ${getCssColor(baseColor)}); }`,
 );
 
 export const INSIGHTS_STYLES = `

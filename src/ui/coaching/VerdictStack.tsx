@@ -7,10 +7,10 @@ import { useTheme } from '../theme/theme';
 import { BRAND_COLORS } from '../theme/tokens';
 import { VERDICT_ICONS } from './VerdictBadge';
 
-const HEIGHT = 128;
+const HEIGHT = 120;
 const CORNER_RADIUS = 6;
-const ICON_SIZE = 11;
-const MIN_SHARE_FOR_ICON = 0.11;
+const ICON_SIZE = 12;
+const MIN_SHARE_FOR_ICON = 0.13;
 const STRIPE_COLOR = '#FFFFFF80';
 
 interface VerdictPart {
@@ -29,7 +29,11 @@ function VerdictBlock({ verdict, share }: VerdictPart) {
       {isStriped && <Stripes color={STRIPE_COLOR} />}
       {share >= MIN_SHARE_FOR_ICON && (
         <View style={styles.icon}>
-          <Glyph size={ICON_SIZE} color={hasOrangeFill ? BRAND_COLORS.ink : colors.surface} />
+          <Glyph
+            size={ICON_SIZE}
+            strokeWidth={2.5}
+            color={hasOrangeFill ? BRAND_COLORS.ink : colors.surface}
+          />
         </View>
       )}
     </View>

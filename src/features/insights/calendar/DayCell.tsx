@@ -18,9 +18,9 @@ function DayTile({ day }: { day: CalendarDay }) {
   const { formatters } = useTextContext();
   const { colors } = useTheme();
   const heatLevel = getHeatLevel(day.gameCount);
-  const { opacity, textColor } = HEAT_STYLES[heatLevel];
+  const { baseColor, opacity, textColor } = HEAT_STYLES[heatLevel];
   return (
-    <View style={[styles.tile, { backgroundColor: colors.background }]}>
+    <View style={[styles.tile, { backgroundColor: colors[baseColor] }]}>
       <View style={[StyleSheet.absoluteFill, { opacity, backgroundColor: colors.positive }]} />
       <AppText variant="labelMedium" color={textColor} align="center" maxFontSizeMultiplier={1.5}>
         {formatters.formatNumber(getDate(day.startMs))}

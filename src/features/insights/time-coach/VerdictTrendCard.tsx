@@ -7,9 +7,9 @@ import {
   describeVerdictColumns,
 } from '../../../reports/insights/trendDescriptions';
 import { useTextContext } from '../../../ui/charts/useGameText';
+import { GamesLink } from '../../../ui/coaching/GamesLink';
 import { VerdictLegend } from '../../../ui/coaching/VerdictLegend';
 import { VerdictStack } from '../../../ui/coaching/VerdictStack';
-import { GamesLink } from '../../../ui/coaching/GamesLink';
 import { AppText } from '../../../ui/primitives/AppText';
 import { Card } from '../../../ui/primitives/Card';
 import { LeftToRight } from '../../../ui/primitives/LeftToRight';
@@ -56,7 +56,7 @@ export function VerdictTrendCard({ coach }: { coach: TimeCoach }) {
               selection={gameCount > 0 ? selection : null}
               style={styles.column}
             >
-              <AxisText>{context.formatters.formatNumber(gameCount)}</AxisText>
+              {gameCount > 0 && <AxisText>{context.formatters.formatNumber(gameCount)}</AxisText>}
               <VerdictStack parts={parts} />
             </GamesLink>
           ))}
@@ -71,6 +71,6 @@ export function VerdictTrendCard({ coach }: { coach: TimeCoach }) {
 const styles = StyleSheet.create({
   chart: { gap: SPACING.xs, marginHorizontal: -COLUMN_INSET },
   row: { flexDirection: 'row' },
-  column: { flex: 1, gap: 2, paddingHorizontal: COLUMN_INSET },
+  column: { flex: 1, justifyContent: 'flex-end', gap: 2, paddingHorizontal: COLUMN_INSET },
   axisLabel: { flex: 1 },
 });

@@ -1,0 +1,82 @@
+import { expect, test } from '@playwright/test';
+
+import { buildGame, OPERA_GAME_SAN_MOVES } from '../../test/builders/buildGame';
+import { callDevControl, openApp, tapButton } from '../support/app';
+import { captureScreen, captureState } from '../support/capture';
+
+const TAB_NAMES = {
+  'time-coach': 'Time Coach',
+  'head-to-head': 'Head-to-head',
+  openings: 'Openings',
+  calendar: 'Calendar',
+};
+
+async function selectTab(page, name) {
+  await page.getByRole('tab', { name }).tap();
+  await expect(page.getByLabel('Loading')).toHaveCount(0);
+}
+
+async function captureTabs(page, state, capture = captureState) {
+  for (const [fileName, name] of Object.entries(TAB_NAMES)) {
+    await selectTab(page, name);
+    await capture(page, `insights-${fileName}-${state}`);
+  }
+}
+
+async function openSampleInsights(page) {
+  await openApp(page, '/insights');
+  await callDevControl(page, 'loadSampleData');
+  await callDevControl(page, 'setPro', true);
+  await expect(page.getByText('Score in time trouble')).toBeVisible();
+}
+
+test('free user, empty and one game', async ({ page }) => {
+  await openApp(page, '/insights');
+  await expect(page.getByText('Your own time coach')).toBeVisible();
+  await captureScreen(page, 'insights-free');
+
+  await callDevControl(page, 'setPro', true);
+  await captureTabs(page, 'empty');
+
+  const game = buildGame({
+    startedAt: new Date().toISOString(),
+    sanMoves: OPERA_GAME_SAN_MOVES,
+    thinkTimesMs: OPERA_GAME_SAN_MOVES.map((_, plyIndex) => plyIndex * 400),
+  });
+  await callDevControl(page, 'seedData', { games: [game] });
+  await captureTabs(page, 'one-game');
+});
+
+test('a year of games', async ({ page }) => {
+  await openSampleInsights(page);
+  await captureTabs(page, 'year', captureScreen);
+});
+
+test('pickers, details and color-blind mode', async ({ page }) => {
+  await openSampleInsights(page);
+  await tapButton(page, 'Trend: Weekly');
+  await page.getByRole('radio', { name: 'Monthly' }).tap();
+  await tapButton(page, 'Player: Ana');
+  await captureState(page, 'insights-player-picker');
+  await page.getByRole('radio', { name: 'Everyone' }).tap();
+  await expect(page.getByText(/Both players counted/)).toBeVisible();
+  await captureState(page, 'insights-time-coach-everyone-monthly');
+  await page.getByText('Time per ten moves').evaluate((heading) => heading.scrollIntoView());
+  await captureState(page, 'insights-time-coach-bar-charts');
+
+  await selectTab(page, 'Openings');
+  await page
+    .getByRole('button', { name: /variations? ·/ })
+    .first()
+    .tap();
+  await captureState(page, 'insights-openings-variations');
+
+  await callDevControl(page, 'updateSettings', { colorBlind: true, insightsPlayerKey: null });
+  await captureTabs(page, 'color-blind');
+  await callDevControl(page, 'updateSettings', { colorBlind: false });
+
+  await selectTab(page, 'Head-to-head');
+  await tapButton(page, /^Ben ·/);
+  await expect(page.getByTestId('game-list')).toBeVisible();
+  await captureScreen(page, 'insight-games-opponent');
+});
