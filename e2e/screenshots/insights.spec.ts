@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { buildGame, OPERA_GAME_SAN_MOVES } from '../../test/builders/buildGame';
 import { callDevControl, openApp, tapButton } from '../support/app';
 import { captureScreen, captureState } from '../support/capture';
+import { downloadReport, openReport } from '../support/report';
 
 const TAB_NAMES = {
   'time-coach': 'Time Coach',
@@ -79,4 +80,22 @@ test('pickers, details and color-blind mode', async ({ page }) => {
   await tapButton(page, /^Ben ·/);
   await expect(page.getByTestId('game-list')).toBeVisible();
   await captureScreen(page, 'insight-games-opponent');
+});
+
+test('report', async ({ page, browser }) => {
+  await openSampleInsights(page);
+  const reportUrl = await downloadReport(page, 'Export insights');
+  const variants = {
+    'phone-light': { colorScheme: 'light' },
+    'phone-dark': { colorScheme: 'dark' },
+    desktop: { viewport: { width: 1024, height: 768 }, isMobile: false },
+  };
+  for (const [name, options] of Object.entries(variants)) {
+    const report = await openReport(browser, reportUrl, options);
+    await report.page.screenshot({
+      path: `screenshots/insights-report-${name}.png`,
+      fullPage: true,
+    });
+    await report.page.close();
+  }
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPacedGame, repeatValue } from '../../../test/builders/buildPacedGame';
 import { isWriteStatement } from '../../../test/fakes/sqlJsDatabase';
@@ -9,8 +9,10 @@ import { listBudgets } from '../../storage/coaching/budgetRepository';
 const BUDGET = { id: 'budget-1', byMove: 20, maxPctOfBase: 45 };
 const LAUNCH_OPTIONS = { initialUrl: '/budgets', isPro: true };
 
-function renderBudgets(options) {
-  return renderApp({ ...LAUNCH_OPTIONS, budgets: [BUDGET], ...options });
+async function renderBudgets(options) {
+  const app = await renderApp({ ...LAUNCH_OPTIONS, budgets: [BUDGET], ...options });
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  return app;
 }
 
 async function submitBudget(percent, move) {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildPacedGame,
@@ -11,8 +11,15 @@ import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { listBudgets } from '../../storage/coaching/budgetRepository';
 
-function renderInsights(games, options) {
-  return renderApp({ initialUrl: '/insights', isPro: true, games, ...options });
+async function renderInsights(games, options) {
+  const app = await renderApp({ initialUrl: '/insights', isPro: true, games, ...options });
+  await screen.findByRole('button', { name: 'Time budgets' });
+  return app;
+}
+
+async function selectTab(name) {
+  await pressControl('tab', name);
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
 }
 
 async function pickOption(pickerName, optionName) {
@@ -85,6 +92,7 @@ describe('Time Coach', () => {
     const whiteTimesMs = [...repeatValue(10, 3_000), ...repeatValue(10, 12_000)];
     const { database } = await renderInsights(buildPacedGames(5, { whiteTimesMs }));
 
+    await screen.findByText('Moves 11–20 cost you most');
     await pressButton(/^Moves 11–20 cost you most/);
 
     expect(await listBudgets(database)).toMatchObject([{ byMove: 20, maxPctOfBase: 50 }]);
@@ -103,7 +111,7 @@ it('keeps the chosen player across launches', async () => {
 describe('Head-to-head', () => {
   it.each(['Omar', 'Omar 100%41 & "co"/?#+'])('opens the games against %s', async (blackName) => {
     await renderInsights([buildPacedGame(), buildPacedGame({ blackName })]);
-    await pressControl('tab', 'Head-to-head');
+    await selectTab('Head-to-head');
 
     await pressButton(/^Omar/);
 
@@ -115,7 +123,7 @@ describe('Head-to-head', () => {
       Array.from({ length: 200 }, (_, index) => buildPacedGame({ blackName: `Pupil ${index}` })),
     );
 
-    await pressControl('tab', 'Head-to-head');
+    await selectTab('Head-to-head');
 
     expect(screen.getAllByText(/^Pupil/).length).toBeLessThan(40);
   });
@@ -123,7 +131,7 @@ describe('Head-to-head', () => {
   it('offers Retry after a failed query', async () => {
     const { database } = await renderInsights([buildPacedGame()]);
     database.injectFailure(() => true);
-    await pressControl('tab', 'Head-to-head');
+    await selectTab('Head-to-head');
     database.injectFailure(null);
 
     await pressButton('Retry');
@@ -141,7 +149,7 @@ describe('Openings', () => {
 
   it('opens the games of a family', async () => {
     await renderInsights(games);
-    await pressControl('tab', 'Openings');
+    await selectTab('Openings');
 
     await pressButton(/^Sicilian Defense/);
 
@@ -150,7 +158,7 @@ describe('Openings', () => {
 
   it('opens the games of a variation', async () => {
     await renderInsights(games);
-    await pressControl('tab', 'Openings');
+    await selectTab('Openings');
 
     await pressButton('2 variations · Sicilian Defense');
     await pressButton(/^Alapin Variation/);
@@ -161,7 +169,7 @@ describe('Openings', () => {
   it('starts with Black for a player who has only played Black', async () => {
     await renderInsights(games, { settings: { insightsPlayerKey: 'yuki' } });
 
-    await pressControl('tab', 'Openings');
+    await selectTab('Openings');
 
     expect(screen.getByRole('button', { name: 'As Black' })).toBeSelected();
   });
@@ -176,7 +184,7 @@ describe('Calendar', () => {
 
   it('lists the games of the pressed day', async () => {
     await renderInsights(games);
-    await pressControl('tab', 'Calendar');
+    await selectTab('Calendar');
 
     await pressButton('2 January 2027 · 1 game');
 
@@ -185,7 +193,7 @@ describe('Calendar', () => {
 
   it('leads from an empty month to the nearest games', async () => {
     await renderInsights(games);
-    await pressControl('tab', 'Calendar');
+    await selectTab('Calendar');
 
     await pressButton('Previous month');
     await pressButton('Go to May 2019');

@@ -25,17 +25,18 @@ b, .emphasized p { font-weight: 600; }
 .line { display: flex; align-items: baseline; justify-content: space-between; gap: 12px; }
 .legend { display: flex; flex-wrap: wrap; gap: 4px; }
 .trend { display: flex; gap: 6px; direction: ltr; color: var(--textMuted); font-size: 11px; white-space: nowrap; }
-.trend > div { flex: 1; min-width: 0; display: flex; flex-direction: column; align-items: center; gap: 3px; }
+.trend > div { flex: 1; min-width: 0; display: flex; flex-direction: column; align-items: center; justify-content: flex-end; gap: 3px; }
 .trend > div:nth-child(odd) bdi { visibility: hidden; }
 .stack { display: flex; flex-direction: column; gap: 2px; width: 100%; height: 128px; border-radius: 6px; color: var(--surface); }
 .stack:empty { background: var(--background); }
 .stack > div { position: relative; flex-basis: 0; min-height: 4px; border-radius: 6px; }
 .stack .icon { position: absolute; inset: 0; margin: auto; width: 11px; max-height: 80%; }
 .stack .scrambled { color: #1B1D1A; }
-.figures { display: grid; grid-template: 1fr / 1fr 1fr; gap: 12px; }
+.figures { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
 .figure { gap: 2px; }
+.line p bdi { margin-inline: 6px; }
 .figure .numeral { font-size: 36px; }
-.suggestion { grid-column: 1 / -1; background: var(--accentContainer); }
+.suggestion { grid-column: 1 / -1; justify-content: center; background: var(--accentContainer); }
 .track, .track > div { height: 8px; border-radius: 4px; background: var(--background); }
 .track > div { background: var(--positive); opacity: 0.45; }
 .emphasized .track > div { opacity: 1; }

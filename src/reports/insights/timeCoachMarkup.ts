@@ -18,7 +18,7 @@ function buildVerdictColumn({ formatters }: TextContext, column: VerdictColumn):
       html`<div class="${verdict}" style="flex-grow: ${share}">${buildIcon(verdict)}</div>`,
   );
   return html`<div role="img" aria-label="${column.summary}">
-    <span>${formatters.formatNumber(column.gameCount)}</span>
+    <span>${column.gameCount > 0 && formatters.formatNumber(column.gameCount)}</span>
     <div class="stack">${blocks}</div>
     <bdi>${column.axisLabel}</bdi>
   </div>`;

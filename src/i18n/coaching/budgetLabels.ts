@@ -1,1 +1,0 @@
-export { describePaceTarget as getPaceLabel } from '../../reports/coachingDescriptions';

@@ -1,1 +1,0 @@
-export { describeEvidence as getEvidenceLabel } from '../../reports/coachingDescriptions';
