@@ -1,1 +1,1 @@
-export { RootLayout as default } from '../root/RootLayout';
+export { RootLayout as default, ROUTER_SETTINGS as unstable_settings } from '../root/RootLayout';

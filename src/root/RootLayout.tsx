@@ -7,6 +7,9 @@ import { useTheme } from '../ui/theme/theme';
 /** The legal pages are modal because iOS can show only another modal above the Paywall. */
 const MODAL_ROUTE_NAMES = ['time-control', 'paywall', 'terms', 'privacy'];
 
+/** Puts the tabs under a screen that a deep link opens. */
+export const ROUTER_SETTINGS = { anchor: '(tabs)' };
+
 export function RootLayout() {
   const { colors, scheme, direction } = useTheme();
   const navigationTheme = useMemo(() => {

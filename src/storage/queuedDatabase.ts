@@ -1,4 +1,5 @@
 import type { Database, SqlExecutor } from '../services/database';
+import { createTaskQueue } from './createTaskQueue';
 
 async function runInTransaction<Result>(
   connection: SqlExecutor,
@@ -18,14 +19,7 @@ async function runInTransaction<Result>(
 
 /** Serializes all calls on `connection`, so no unrelated statement joins an open transaction. */
 export function createQueuedDatabase(connection: SqlExecutor): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
-
+  const enqueueTask = createTaskQueue();
   return {
     executeScript: (sql) => enqueueTask(() => connection.executeScript(sql)),
     runStatement: (sql, parameters) => enqueueTask(() => connection.runStatement(sql, parameters)),

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { ThemeProvider } from '../theme/theme';
 
@@ -6,11 +6,7 @@ import { ThemeProvider } from '../theme/theme';
 export function LeftToRight({ style, ...props }: ViewProps) {
   return (
     <ThemeProvider direction="ltr">
-      <View style={[styles.leftToRight, style]} {...props} />
+      <View style={[{ direction: 'ltr' }, style]} {...props} />
     </ThemeProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  leftToRight: { direction: 'ltr' },
-});
