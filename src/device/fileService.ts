@@ -21,6 +21,19 @@ interface FileLibraries {
   sharing: Pick<typeof Sharing, 'shareAsync'>;
 }
 
+/** Uses a handle, because on iOS an appending `File.write` raises a native exception on a full disk. */
+async function writeChunks(file: FileSystem.File, chunks: OutgoingFile['chunks']): Promise<void> {
+  const encoder = new TextEncoder();
+  const handle = file.open();
+  try {
+    for await (const chunk of chunks) {
+      await handle.writeBytes(encoder.encode(chunk));
+    }
+  } finally {
+    handle.close();
+  }
+}
+
 export function createFileService({
   documentPicker,
   fileSystem,
@@ -38,9 +51,7 @@ export function createFileService({
     const file = new fileSystem.File(outputDirectory, buildFileName(baseName, format));
     file.create({ intermediates: true });
     try {
-      for await (const chunk of chunks) {
-        await file.write(chunk, { append: true });
-      }
+      await writeChunks(file, chunks);
     } catch (error) {
       file.delete();
       throw error;
