@@ -29,6 +29,7 @@ function reportCheck(hasPassed, description) {
   }
 }
 
+/** A bytecode source map lists only code. ESLint's import rules cover JSON and asset files. */
 function checkSources(platform, bundlePath) {
   const { sources } = readJson(`${bundlePath}.map`);
   if (!sources.includes(ENTRY_SOURCE)) {

@@ -16,6 +16,7 @@ async function closePaywall(page) {
 
 test('paywall states', async ({ page }) => {
   await openApp(page);
+  await captureScreen(page, 'paywall-banner');
 
   await openPaywall(page, 'failing');
   await expect(page.getByText('Store unavailable')).toBeVisible();

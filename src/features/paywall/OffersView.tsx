@@ -43,7 +43,7 @@ export function OffersView({ faceId }: { faceId?: string }) {
         <AppText role="heading" variant="headline" align="center">
           {t('paywall.title')}
         </AppText>
-        <BenefitList />
+        {paywall.notice === undefined && <BenefitList />}
         <OfferList paywall={paywall} />
       </View>
       {!isFooterFixed && <PaywallFooter paywall={paywall} />}

@@ -12,25 +12,11 @@ import { useTheme } from '../../ui/theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/tokens';
 import type { Paywall } from './usePaywall';
 
-const OUTCOME_TONES = {
+const NOTICE_TONES = {
   pending: 'warning',
   nothingToRestore: 'info',
   unavailable: 'error',
 } as const;
-
-function OutcomeNotice({ outcome }: Pick<Paywall, 'outcome'>) {
-  const { t } = useTranslation();
-  if (outcome === undefined || outcome === 'cancelled' || outcome === 'unlocked') {
-    return null;
-  }
-  return (
-    <Notice
-      tone={OUTCOME_TONES[outcome]}
-      title={t(`paywall.${outcome}Title`)}
-      message={t(`paywall.${outcome}Message`)}
-    />
-  );
-}
 
 function PrimaryButton({ paywall }: { paywall: Paywall }) {
   const { t } = useTranslation();
@@ -76,17 +62,23 @@ function LegalLink({ page }: { page: 'terms' | 'privacy' }) {
 
 export function PaywallFooter({ paywall }: { paywall: Paywall }) {
   const { t } = useTranslation();
-  const productId = paywall.selectedOffer?.productId;
-  const isSubscription = productId === 'pro_monthly' || productId === 'pro_yearly';
+  const { notice, selectedOffer } = paywall;
+  const isSubscription = selectedOffer !== undefined && selectedOffer.productId !== 'pro_lifetime';
   return (
     <>
-      <OutcomeNotice outcome={paywall.outcome} />
+      {notice && (
+        <Notice
+          tone={NOTICE_TONES[notice]}
+          title={t(`paywall.${notice}Title`)}
+          message={t(`paywall.${notice}Message`)}
+        />
+      )}
       <PrimaryButton paywall={paywall} />
-      <View style={styles.legalRow}>
+      <View>
         <AppText variant="caption" color="textMuted" align="center">
           {t(isSubscription ? 'paywall.subscriptionTerms' : 'paywall.freeTier')}
         </AppText>
-        <View style={styles.legalRow}>
+        <View style={styles.links}>
           <LegalLink page="terms" />
           <LegalLink page="privacy" />
         </View>
@@ -96,14 +88,12 @@ export function PaywallFooter({ paywall }: { paywall: Paywall }) {
 }
 
 const styles = StyleSheet.create({
-  legalRow: {
-    maxWidth: '100%',
+  links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'center',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.lg,
   },
-  link: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  link: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingTop: SPACING.sm },
   linkLabel: { textDecorationLine: 'underline' },
 });

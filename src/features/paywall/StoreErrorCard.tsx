@@ -7,7 +7,7 @@ import { Icon } from '../../ui/primitives/Icon';
 import { SPACING } from '../../ui/theme/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
-/** The height of the three offers that the card replaces, so that the content above stays put. */
+/** The height of the three offers that the card replaces, which avoids a layout shift. */
 const MIN_HEIGHT = 196;
 
 interface StoreErrorCardProps {

@@ -10,13 +10,15 @@ export function usePaywall() {
   const billingMutation = useBillingMutation();
   const [selectedProductId, selectProduct] = useState<ProductId>('pro_lifetime');
   const offers = offersQuery.data ?? [];
+  const outcome = billingMutation.isError ? ('unavailable' as const) : billingMutation.data;
 
   return {
     offersStatus: isOnline ? offersQuery.status : ('offline' as const),
     offers,
     selectedOffer: offers.find(({ productId }) => productId === selectedProductId) ?? offers[0],
     activeRequestType: billingMutation.isPending ? billingMutation.variables.type : null,
-    outcome: billingMutation.isError ? ('unavailable' as const) : billingMutation.data,
+    // A cancellation is silent, and an unlock replaces the offers with the success view.
+    notice: outcome === 'cancelled' || outcome === 'unlocked' ? undefined : outcome,
     selectProduct,
     reloadOffers: () => void offersQuery.refetch(),
     purchaseProduct: (productId: ProductId) =>
