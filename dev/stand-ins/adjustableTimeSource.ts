@@ -1,12 +1,11 @@
 import { createTimeSource } from '../../src/device/timeSource';
-import type { TimeSource } from '../../src/services/timeSource';
 
 /** Replaces the continuous-clock module with `performance.now()`, which stops in device sleep. */
 export function createAdjustableTimeSource() {
   let offsetMs = 0;
   let frozenAtMs: number | null = null;
   const getUptimeMs = () => frozenAtMs ?? performance.now();
-  const timeSource: TimeSource = createTimeSource({
+  const timeSource = createTimeSource({
     continuousClock: { getElapsedMs: () => getUptimeMs() + offsetMs },
     performance: { now: getUptimeMs },
   });

@@ -22,6 +22,7 @@ export function OffersView({ faceId }: { faceId?: string }) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const paywall = usePaywall();
+  const isCompact = height < MIN_HEIGHT_FOR_PREVIEWS;
   const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
   return (
     <Screen
@@ -39,8 +40,8 @@ export function OffersView({ faceId }: { faceId?: string }) {
       footer={isFooterFixed && <PaywallFooter paywall={paywall} />}
     >
       <View style={styles.content}>
-        {height >= MIN_HEIGHT_FOR_PREVIEWS && <FacePreviewStack faceId={faceId} />}
-        <AppText role="heading" variant="headline" align="center">
+        {!isCompact && <FacePreviewStack faceId={faceId} />}
+        <AppText role="heading" variant={isCompact ? 'title' : 'headline'} align="center">
           {t('paywall.title')}
         </AppText>
         {paywall.notice === undefined && <BenefitList />}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { AdSlotProps } from '../../services/adSlot';
 import { PieceImage } from '../board/PieceImage';
@@ -10,11 +10,13 @@ import { BRAND_COLORS, RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
 /** The banner is fixed above the tab bar, where text at 200% would cover a small screen. */
 const MAX_FONT_SCALE = 1.3;
+const MIN_WIDTH_FOR_ICON = 375;
 
 /** The production `AdSlot`: an advertisement for Pro, with no ad network. */
 export function ProBanner({ onUpgrade }: AdSlotProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   return (
     <Touchable
       aria-label={t('banner.label')}
@@ -22,9 +24,11 @@ export function ProBanner({ onUpgrade }: AdSlotProps) {
       onPress={() => onUpgrade()}
       style={[styles.banner, { backgroundColor: colors.accentContainer }]}
     >
-      <View style={styles.icon}>
-        <PieceImage type="n" color="w" size={32} />
-      </View>
+      {width >= MIN_WIDTH_FOR_ICON && (
+        <View style={styles.icon}>
+          <PieceImage type="n" color="w" size={32} />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant="labelStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('paywall.title')}
