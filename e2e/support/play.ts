@@ -59,13 +59,6 @@ export async function pressClock(page: Page, side: Side, thinkMs = 1_000) {
   await tapCenter(page.getByTestId(`clock-${side}`));
 }
 
-/** Ends the game through the End sheet, as in `endGame(page, 'Black wins', 'Resignation')`. */
-export async function endGame(page: Page, resultLabel: string, reasonLabel: string) {
-  await tapButton(page, 'End game');
-  await tapButton(page, resultLabel);
-  await tapButton(page, reasonLabel);
-}
-
 /** Opens the clock for Ana and Ben from Home, with time moving only by `advanceTime`. */
 export async function openFrozenClock(page: Page, controlLabel: string) {
   await callDevControl(page, 'freezeTime');

@@ -22,7 +22,8 @@ export function useDisplayTimestamp(clock: ClockState): number {
     }
 
     function updateTimestamp() {
-      const nowMs = Math.floor(timeSource.getMonotonicMs());
+      // Rounded like the timestamps of `applyClockAction`, so both agree on the deadline.
+      const nowMs = Math.round(timeSource.getMonotonicMs());
       // A timer can fire early; it is then rescheduled without a commit.
       if (changeAtMs !== null && nowMs >= changeAtMs) {
         changeAtMs = getNextDisplayChangeAtMs(clock, nowMs);
