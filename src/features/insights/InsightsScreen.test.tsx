@@ -27,10 +27,9 @@ async function pickOption(pickerName, optionName) {
   await pressControl('radio', optionName);
 }
 
-function listGameTitles() {
-  return screen
-    .getAllByRole('button', { name: /^Ana (1–0|0–1) / })
-    .map((row) => row.props.accessibilityLabel.split(' · ')[0]);
+async function findGameTitles() {
+  const rows = await screen.findAllByRole('button', { name: /^Ana 1–0 / });
+  return rows.map((row) => row.props.accessibilityLabel.split(' · ')[0]);
 }
 
 describe('a free user', () => {
@@ -85,7 +84,7 @@ describe('Time Coach', () => {
     await pickOption('Time control: Blitz', 'Rapid');
     await pressButton(/^Week of 4 January 2027/);
 
-    expect(listGameTitles()).toEqual(['Ana 1–0 Omar']);
+    expect(await findGameTitles()).toEqual(['Ana 1–0 Omar']);
   });
 
   it('turns the suggestion into a budget with one tap', async () => {
@@ -115,7 +114,7 @@ describe('Head-to-head', () => {
 
     await pressButton(/^Omar/);
 
-    expect(listGameTitles()).toEqual([`Ana 1–0 ${blackName}`]);
+    expect(await findGameTitles()).toEqual([`Ana 1–0 ${blackName}`]);
   });
 
   it('renders only the first rows of a long list', async () => {
@@ -153,7 +152,7 @@ describe('Openings', () => {
 
     await pressButton(/^Sicilian Defense/);
 
-    expect(listGameTitles()).toEqual(['Ana 1–0 Ben', 'Ana 1–0 Omar']);
+    expect(await findGameTitles()).toEqual(['Ana 1–0 Ben', 'Ana 1–0 Omar']);
   });
 
   it('opens the games of a variation', async () => {
@@ -163,7 +162,7 @@ describe('Openings', () => {
     await pressButton('2 variations · Sicilian Defense');
     await pressButton(/^Alapin Variation/);
 
-    expect(listGameTitles()).toEqual(['Ana 1–0 Omar']);
+    expect(await findGameTitles()).toEqual(['Ana 1–0 Omar']);
   });
 
   it('starts with Black for a player who has only played Black', async () => {
@@ -188,7 +187,7 @@ describe('Calendar', () => {
 
     await pressButton('2 January 2027 · 1 game');
 
-    expect(listGameTitles()).toEqual(['Ana 1–0 Omar']);
+    expect(await findGameTitles()).toEqual(['Ana 1–0 Omar']);
   });
 
   it('leads from an empty month to the nearest games', async () => {
@@ -198,12 +197,16 @@ describe('Calendar', () => {
     await pressButton('Previous month');
     await pressButton('Go to May 2019');
 
-    expect(listGameTitles()).toEqual(['Ana 1–0 Yuki']);
+    expect(await findGameTitles()).toEqual(['Ana 1–0 Yuki']);
   });
 });
 
 it('shows no games for a malformed link', async () => {
-  await renderInsights([buildPacedGame()], { initialUrl: '/insight-games?filter=x' });
+  await renderApp({
+    initialUrl: '/insight-games?filter=x',
+    isPro: true,
+    games: [buildPacedGame()],
+  });
 
   expect(screen.getByText('No games match')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { describeBarCharts } from '../../../reports/insights/barChartDescription
 import { describeFigures } from '../../../reports/insights/figureDescriptions';
 import { type TimeCoachChoice, useTimeCoachQuery } from '../../../state/coaching/insightsQueries';
 import { useTextContext } from '../../../ui/charts/useGameText';
+import { AppText } from '../../../ui/primitives/AppText';
 import { ListCard } from '../../../ui/primitives/Card';
 import { ListRow } from '../../../ui/primitives/ListRow';
 import { QueryContent } from '../../../ui/screen/QueryContent';
@@ -54,6 +55,11 @@ export function TimeCoachTab({ playerKey, choice, onChoose }: TimeCoachTabProps)
               onPress={() => router.navigate('/budgets')}
             />
           </ListCard>
+          {data !== null && (
+            <AppText variant="caption" color="textMuted" align="center">
+              {context.t('insights.verdictHelp')}
+            </AppText>
+          )}
         </TabScrollView>
       )}
     </QueryContent>
