@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { createElement } from 'react';
 
 import type { AdSlotProps } from '../../src/services/adSlot';

@@ -13,7 +13,7 @@ import { readStoredJson } from '../readStoredJson';
 
 export const ENTITLEMENT_STORAGE_KEY = 'entitlement';
 
-export type BillingOutcome = 'unlocked' | 'pending' | 'cancelled' | 'nothingToRestore';
+type BillingOutcome = 'unlocked' | 'pending' | 'cancelled' | 'nothingToRestore';
 
 interface EntitlementState {
   entitlement: Entitlement;
