@@ -75,19 +75,44 @@ it('applies a time control that the user enters in the preview', async () => {
   expect(game.controlSnapshot.white).toMatchObject({ baseMs: 2_700_000, incMs: 10_000 });
 });
 
-it('saves no game when the user cancels a running import', async () => {
-  const { database, services } = await renderWithFile(buildPgnRounds(20));
-  database.injectFailure(() => {
-    services.timeSource.simulateSleep(100);
-    return false;
+describe('a running import', () => {
+  /** Each statement exceeds a time slice, so the import yields after every game. */
+  async function renderRunningImport() {
+    const app = await renderWithFile(buildPgnRounds(20));
+    app.database.injectFailure(() => {
+      app.services.timeSource.simulateSleep(100);
+      return false;
+    });
+    await pressButton('Import 20 games');
+    return app;
+  }
+
+  async function cancelImport() {
+    await pressButton('Cancel');
+    await advanceTime(100);
+  }
+
+  it('keeps the screen awake', async () => {
+    const { services } = await renderRunningImport();
+
+    expect(services.keepAwake.setKeepAwake).toHaveBeenLastCalledWith(true);
   });
-  await pressButton('Import 20 games');
-  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 
-  await pressButton('Cancel');
-  await advanceTime(100);
+  it('lets the screen lock after it is canceled', async () => {
+    const { services } = await renderRunningImport();
 
-  expect(await countGames(database)).toBe(0);
+    await cancelImport();
+
+    expect(services.keepAwake.setKeepAwake).toHaveBeenLastCalledWith(false);
+  });
+
+  it('saves no game when it is canceled', async () => {
+    const { database } = await renderRunningImport();
+
+    await cancelImport();
+
+    expect(await countGames(database)).toBe(0);
+  });
 });
 
 it('imports on the second attempt after a failed save', async () => {

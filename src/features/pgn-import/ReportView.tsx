@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ImportReport } from '../../state/pgn/importGames';
 import { Button } from '../../ui/primitives/Button';
@@ -22,7 +23,7 @@ export function ReportView({ report, onImportMore }: ReportViewProps) {
   return (
     <Screen
       header={<StackHeader title={t('pgn.title')} />}
-      isScrollable={!hasIssues}
+      isScrollable={false}
       footer={
         <ButtonRow>
           <Button label={t('pgn.importMore')} variant="secondary" onPress={onImportMore} />
@@ -33,10 +34,16 @@ export function ReportView({ report, onImportMore }: ReportViewProps) {
       {hasIssues ? (
         <IssueList report={report} header={<ReportSummary report={report} />} />
       ) : (
-        <ReportSummary report={report}>
-          <ImportedGames gameIds={report.sampleGameIds} />
-        </ReportSummary>
+        <ScrollView contentContainerStyle={styles.content}>
+          <ReportSummary report={report}>
+            <ImportedGames gameIds={report.sampleGameIds} />
+          </ReportSummary>
+        </ScrollView>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { decodePgn } from '../../domain/pgn/decodePgn';
 import { MAX_PGN_BYTES } from '../../domain/pgn/importLimits';
@@ -34,10 +34,18 @@ function getStateAfterPreview(preview: ImportPreview): PgnImportState {
 
 export function usePgnImport() {
   const { database, queryClient, services } = useAppRuntime();
-  const { createId, files, logError } = services;
+  const { createId, files, keepAwake, logError } = services;
   const [state, setState] = useState<PgnImportState>({ status: 'idle' });
   const [fallbackControl, setFallbackControl] = useState<TimeControl | null>(null);
   const { progress, runTask, cancelTask } = useProgressTask();
+
+  // A large import takes minutes, and the phone suspends the app when the screen locks.
+  const isRunning = progress !== null;
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    keepAwake.setKeepAwake(true).catch(logError);
+    return () => void keepAwake.setKeepAwake(false).catch(logError);
+  }, [isRunning, keepAwake, logError]);
 
   function resetImport() {
     setState({ status: 'idle' });
