@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { decodePgn } from '../../domain/pgn/decodePgn';
 import { MAX_PGN_BYTES } from '../../domain/pgn/importLimits';
 import type { TimeControl } from '../../domain/time-control/timeControl';
 import { invalidateArchiveQueries } from '../queryClient';
 import { useAppRuntime } from '../useAppRuntime';
+import { useKeepAwake } from '../useKeepAwake';
 import { useProgressTask } from '../useProgressTask';
 import { createEmptyReport, importGames, type ImportReport } from './importGames';
 import { type ImportPreview, previewImport } from './previewImport';
@@ -34,18 +35,13 @@ function getStateAfterPreview(preview: ImportPreview): PgnImportState {
 
 export function usePgnImport() {
   const { database, queryClient, services } = useAppRuntime();
-  const { createId, files, keepAwake, logError } = services;
+  const { createId, files, logError } = services;
   const [state, setState] = useState<PgnImportState>({ status: 'idle' });
   const [fallbackControl, setFallbackControl] = useState<TimeControl | null>(null);
   const { progress, runTask, cancelTask } = useProgressTask();
 
   // A large import takes minutes, and the phone suspends the app when the screen locks.
-  const isRunning = progress !== null;
-  useEffect(() => {
-    if (!isRunning) return undefined;
-    keepAwake.setKeepAwake(true).catch(logError);
-    return () => void keepAwake.setKeepAwake(false).catch(logError);
-  }, [isRunning, keepAwake, logError]);
+  useKeepAwake(progress !== null);
 
   function resetImport() {
     setState({ status: 'idle' });

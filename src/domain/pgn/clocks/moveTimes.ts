@@ -16,7 +16,7 @@ export interface MoveTime {
 export type GameTimes = BySide<readonly MoveTime[]>;
 
 /** The difference between a reading and the same side's last known reading. */
-export interface ClockChange {
+interface ClockChange {
   moveNumber: number;
   /** The rise beyond the increments earned. An ordinary move has minus its think time. */
   surplusMs: number;
