@@ -86,6 +86,15 @@ describe('import', () => {
     expect(screen.getByText('3 games · Never exported')).toBeOnTheScreen();
   });
 
+  it('leads to the merged games in the Diary', async () => {
+    await renderPreview();
+    await pressButton('Merge: add 2 games');
+
+    await pressButton('Open the diary');
+
+    expect(screen.getAllByRole('button', { name: /^Ana 1–0 Ben/ })).toHaveLength(3);
+  });
+
   it.each([
     'Games removed 2',
     'Games overwritten 1',

@@ -49,6 +49,9 @@ export function DeletableGameRow({ isEditing, ...rowProps }: DeletableGameRowPro
           <View style={styles.game}>
             <GameRow
               {...rowProps}
+              onOpenGame={(gameId) => {
+                if (!deletion.isRowDisplaced()) rowProps.onOpenGame(gameId);
+              }}
               accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
               onAccessibilityAction={({ nativeEvent }) => {
                 if (nativeEvent.actionName === 'delete') deletion.startDeletion();

@@ -7,7 +7,7 @@ import { PieceImage } from '../../ui/board/PieceImage';
 import { Button } from '../../ui/primitives/Button';
 import { LeftToRight } from '../../ui/primitives/LeftToRight';
 import { MessageView } from '../../ui/screen/MessageView';
-import { RADIUS } from '../../ui/theme/tokens';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 const SQUARE_SIZE = 76;
 
@@ -42,6 +42,7 @@ export function EmptyDiary() {
 const styles = StyleSheet.create({
   board: {
     width: 2 * SQUARE_SIZE,
+    marginBottom: SPACING.sm,
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
     // Darker than a light square of the board, which would blend into the background.

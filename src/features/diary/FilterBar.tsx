@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { type DiaryFilter, SIDE_RESULTS } from '../../domain/diary/diaryFilter';
 import { getControlSummaryLabel } from '../../ui/games/gameRowLabels';
@@ -37,7 +37,13 @@ export function FilterBar({ filter, onChangeFilter }: FilterBarProps) {
 
   return (
     <>
-      <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bar}
+        contentContainerStyle={styles.chips}
+      >
         <FilterChip
           label={t('diary.player')}
           valueLabel={hasPlayer ? playerLabel : null}
@@ -56,7 +62,7 @@ export function FilterBar({ filter, onChangeFilter }: FilterBarProps) {
           onOpen={() => openSheet('control')}
           onClear={() => onChangeFilter({ controlNotation: null })}
         />
-      </View>
+      </ScrollView>
       {sheetName === 'player' && (
         <PlayerFilterSheet
           onSelect={(player) => {
@@ -89,10 +95,6 @@ export function FilterBar({ filter, onChangeFilter }: FilterBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-  },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
 });

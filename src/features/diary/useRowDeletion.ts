@@ -68,5 +68,7 @@ export function useRowDeletion(gameId: string) {
     rowSize.set({ width: layout.width, height: layout.height });
   }
 
-  return { swipeGesture, rowStyle, backgroundStyle, measureRow, startDeletion };
+  const isRowDisplaced = () => swipeDistance.get() > 0;
+
+  return { swipeGesture, rowStyle, backgroundStyle, measureRow, startDeletion, isRowDisplaced };
 }

@@ -6,6 +6,7 @@ import { deleteGame, getGame, saveGame } from '../../storage/games/gameRepositor
 import { useShowToast } from '../../ui/screen/toastContext';
 import { invalidateArchiveQueries } from '../queryClient';
 import { useAppRuntime } from '../useAppRuntime';
+import { removeCachedDiaryItem } from './diaryQueries';
 
 /**
  * Returns a function that deletes a game and offers Undo in a toast, which outlives the caller.
@@ -35,6 +36,7 @@ export function useDeleteGame(): (gameId: string) => Promise<boolean> {
         const record = await getGame(database, gameId);
         if (record !== null) {
           await deleteGame(database, gameId);
+          removeCachedDiaryItem(queryClient, gameId);
           showToast({
             message: t('diary.gameDeleted'),
             action: { label: t('common.undo'), onPress: () => void restoreGame(record) },

@@ -23,7 +23,7 @@ export interface DiaryCursor {
 
 const START_CURSOR: DiaryCursor = { sortMs: Number.MAX_SAFE_INTEGER, sequence: 0 };
 
-interface DiaryPage {
+export interface DiaryPage {
   items: GameListItem[];
   /** Null when the page is not full. */
   nextCursor: DiaryCursor | null;

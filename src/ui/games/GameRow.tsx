@@ -16,7 +16,6 @@ import { getControlSummaryLabel, getGameTitle } from './gameRowLabels';
 import { GameThumbnail } from './GameThumbnail';
 import { PlayerLine } from './PlayerLine';
 
-export const ROW_THUMBNAIL_SIZE = 72;
 /** The width of `VerdictTeaser`, which contains no text and does not scale. */
 const TEASER_WIDTH = 90;
 
@@ -64,7 +63,7 @@ export const GameRow = memo(function GameRow({
         style={styles.row}
         {...accessibilityProps}
       >
-        <GameThumbnail thumbnail={item.thumbnail} size={ROW_THUMBNAIL_SIZE} />
+        <GameThumbnail thumbnail={item.thumbnail} />
         <View style={styles.content}>
           {SIDES.map((side) => (
             <PlayerLine key={side} item={item} side={side} verdict={visibleVerdicts[side]} />
@@ -102,11 +101,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
   footerBesideTeaser: { flexWrap: 'nowrap' },
-  details: { flexShrink: 1 },
+  details: { flexGrow: 1, flexShrink: 1 },
   teaserSpace: { width: TEASER_WIDTH },
   teaser: {
     position: 'absolute',
