@@ -24,7 +24,7 @@ async function pickFile(page: Page, filePath: string) {
   await (await chooserPromise).setFiles(filePath);
 }
 
-test('export, import and errors', async ({ page }, testInfo) => {
+test('export, import and rejected files', async ({ page }, testInfo) => {
   await openApp(page, '/backup');
   await callDevControl(page, 'loadSampleData');
   await captureScreen(page, 'backup-idle');
@@ -61,4 +61,20 @@ test('export, import and errors', async ({ page }, testInfo) => {
   await pickFile(page, FIXTURE_PATH);
   await page.getByRole('progressbar').waitFor();
   await captureState(page, 'backup-progress');
+});
+
+test('file system failures', async ({ page }) => {
+  await openApp(page, '/backup');
+  await page.evaluate(() => {
+    URL.createObjectURL = Blob.prototype.arrayBuffer = () => {
+      throw new Error('Injected file system failure');
+    };
+  });
+
+  await pickFile(page, FIXTURE_PATH);
+  await page.getByText("This file couldn't be opened").waitFor();
+  await captureState(page, 'backup-error-unreadable');
+  await tapButton(page, 'Export archive');
+  await page.getByText(/couldn't be written/).waitFor();
+  await captureState(page, 'backup-error-export');
 });

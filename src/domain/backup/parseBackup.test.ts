@@ -44,6 +44,8 @@ it.each([
   ['reordered keys', (text) => JSON.stringify(JSON.parse(text), reverseKeys)],
   ['escaped non-ASCII characters', (text) => text.replaceAll('ë', '\\u00eb')],
   ['decomposed accents in a name', (text) => text.normalize('NFD')],
+  ['instants with an offset', (text) => text.replace('T10:00:00.000Z', 'T15:30:00+05:30')],
+  ['instants with a space', (text) => text.replace('T19:00:00.000Z', ' 19:00:00+00:00')],
   ['an added entitlement', (text) => text.replace('{', '{"entitlement":{"pro":true},')],
 ])('gives the same result with %s', async (_description, transformText) => {
   const text = await buildText();
@@ -98,6 +100,7 @@ it.each([
   ['a game that is an array', 'games[1]', (backup) => backup.games.push([0, 1])],
   ['no base time', 'controls[0].white.baseMs', (backup) => (backup.controls[0].white.baseMs = 0)],
   ['a budget by move 0', 'budgets[0].byMove', (backup) => (backup.budgets[0].byMove = 0)],
+  ['a version that is text', 'schemaVersion', (backup) => (backup.schemaVersion = '1')],
   ['a missing list', 'budgets', (backup) => delete backup.budgets],
 ])('locates %s at %s', async (_description, path, editBackup) => {
   const text = await buildEditedText(editBackup);

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { budgetSchema } from '../coaching/budget';
 import type { GameRecord } from '../game/gameRecord';
+import { instantSchema } from '../input/instantSchema';
 import { customControlSchema } from '../time-control/timeControlSchema';
 import { type Backup, BACKUP_SCHEMA_VERSION, BackupError, type ReportProgress } from './backup';
 import { parseBackupGame } from './backupGame';
@@ -13,15 +14,17 @@ const PREFIX_SIZE_BYTES = 4_096;
 const OUTLINE_PROGRESS = 0.3;
 
 /** The fields that identify a backup. Every later version must keep them. */
-const signatureSchema = z.object({ schemaVersion: z.int().min(1), games: z.array(z.unknown()) });
+const signatureSchema = z.object({ schemaVersion: z.json(), games: z.array(z.unknown()) });
+const versionSchema = z.int().min(1);
 
 const byteRangesSchema = z.array(z.tuple([z.int(), z.int()]));
 const outlineSchema = z.object({
-  exportedAt: z.iso.datetime({ offset: true }),
+  exportedAt: instantSchema,
   controls: byteRangesSchema,
   budgets: byteRangesSchema,
   games: byteRangesSchema,
 });
+const controlSchema = customControlSchema.extend({ createdAt: instantSchema });
 
 /** Rejects a file that is not a JSON object without scanning it. */
 function checkPrefix(bytes: Uint8Array): void {
@@ -36,7 +39,8 @@ function checkSignature(outline: unknown): void {
   if (!signature.success) {
     throw new BackupError('foreign', { cause: signature.error });
   }
-  if (signature.data.schemaVersion > BACKUP_SCHEMA_VERSION) {
+  const version = validateValue(versionSchema, signature.data.schemaVersion, 'schemaVersion');
+  if (version > BACKUP_SCHEMA_VERSION) {
     throw new BackupError('newer');
   }
 }
@@ -64,7 +68,7 @@ export async function parseBackup(
   const outline = validateValue(outlineSchema, outlineValue);
 
   const controls = outline.controls.map((range, index) =>
-    validateValue(customControlSchema, parseJsonRange(bytes, range), `controls[${index}]`),
+    validateValue(controlSchema, parseJsonRange(bytes, range), `controls[${index}]`),
   );
   const budgets = outline.budgets.map((range, index) =>
     validateValue(budgetSchema, parseJsonRange(bytes, range), `budgets[${index}]`),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type ClockEvent, getPressEvents } from '../clock/clockEvent';
+import { instantSchema } from '../input/instantSchema';
 import { controlSnapshotSchema } from '../time-control/timeControlSchema';
 import { type Game, GAME_RESULTS, TERMINATIONS } from './game';
 import { normalizePlayerName } from './playerName';
@@ -43,7 +44,7 @@ function hasAlternatingPresses(events: readonly ClockEvent[]): boolean {
   return getPressEvents(events).every((press, plyIndex) => press.side === getPlySide(plyIndex));
 }
 
-const dateSchema = z.union([z.iso.datetime({ offset: true }), z.iso.date()]).nullable();
+const dateSchema = z.union([instantSchema, z.iso.date()]).nullable();
 const nameSchema = z.string().overwrite(normalizePlayerName);
 
 /** Accepts every game that the app can store. The legality of `sanMoves` needs a replay. */
@@ -53,7 +54,7 @@ export const gameSchema = z.object({
   endedAt: dateSchema,
   whiteName: nameSchema,
   blackName: nameSchema,
-  controlSnapshot: controlSnapshotSchema.nullable(),
+  controlSnapshot: controlSnapshotSchema.extend({ createdAt: instantSchema }).nullable(),
   result: z.enum(GAME_RESULTS),
   termination: z.enum(TERMINATIONS),
   sanMoves: z.array(z.string()),
