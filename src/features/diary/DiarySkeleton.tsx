@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { THUMBNAIL_SIZE } from '../../ui/games/GameThumbnail';
+import { ROW_THUMBNAIL_SIZE } from '../../ui/games/GameRow';
 import { ListCard } from '../../ui/primitives/Card';
 import { useTheme } from '../../ui/theme/theme';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   list: { flex: 1, overflow: 'hidden', paddingHorizontal: SCREEN_MARGIN },
   dayHeader: { width: '35%', marginTop: SPACING.lg, marginBottom: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
-  thumbnail: { width: THUMBNAIL_SIZE, aspectRatio: 1, borderRadius: RADIUS.badge },
+  thumbnail: { width: ROW_THUMBNAIL_SIZE, aspectRatio: 1, borderRadius: RADIUS.badge },
   lines: { flex: 1, gap: SPACING.md },
   line: { height: 13, borderRadius: RADIUS.round },
 });

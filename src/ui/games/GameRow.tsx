@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { getRowVerdicts } from '../../domain/diary/rowVerdicts';
 import { findPlayerSide, type GameListItem } from '../../domain/game/gameListItem';
@@ -16,6 +16,9 @@ import { getControlSummaryLabel, getGameTitle } from './gameRowLabels';
 import { GameThumbnail } from './GameThumbnail';
 import { PlayerLine } from './PlayerLine';
 
+export const ROW_THUMBNAIL_SIZE = 72;
+const COMPACT_THUMBNAIL_SIZE = 56;
+const MAX_COMPACT_WINDOW_WIDTH = 360;
 /** The width of `VerdictTeaser`, which contains no text and does not scale. */
 const TEASER_WIDTH = 90;
 
@@ -37,6 +40,7 @@ export const GameRow = memo(function GameRow({
 }: GameRowProps) {
   const { t } = useTranslation();
   const { formatDate, joinDetails } = useFormatters();
+  const isCompact = useWindowDimensions().width <= MAX_COMPACT_WINDOW_WIDTH;
   const verdicts = getRowVerdicts(item.verdicts, findPlayerSide(item.names, playerKey));
   const visibleVerdicts = isPro ? verdicts : { row: null, white: null, black: null };
   const hasTeaser = !isPro && Object.values(verdicts).some((verdict) => verdict !== null);
@@ -63,7 +67,10 @@ export const GameRow = memo(function GameRow({
         style={styles.row}
         {...accessibilityProps}
       >
-        <GameThumbnail thumbnail={item.thumbnail} />
+        <GameThumbnail
+          thumbnail={item.thumbnail}
+          size={isCompact ? COMPACT_THUMBNAIL_SIZE : ROW_THUMBNAIL_SIZE}
+        />
         <View style={styles.content}>
           {SIDES.map((side) => (
             <PlayerLine key={side} item={item} side={side} verdict={visibleVerdicts[side]} />

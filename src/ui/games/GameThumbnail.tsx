@@ -1,19 +1,16 @@
-import { useWindowDimensions } from 'react-native';
-
 import type { GameListItem } from '../../domain/game/gameListItem';
 import { buildClockCurvesSvg } from '../../graphics/clockCurvesSvg';
 import { BoardThumbnail } from '../board/BoardThumbnail';
 import { SvgThumbnail } from '../primitives/SvgThumbnail';
 import { useTheme } from '../theme/theme';
 
-export const THUMBNAIL_SIZE = 72;
-const COMPACT_THUMBNAIL_SIZE = 56;
-const MAX_COMPACT_WINDOW_WIDTH = 360;
+interface GameThumbnailProps {
+  thumbnail: GameListItem['thumbnail'];
+  size: number;
+}
 
-export function GameThumbnail({ thumbnail }: Pick<GameListItem, 'thumbnail'>) {
+export function GameThumbnail({ thumbnail, size }: GameThumbnailProps) {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
-  const size = width <= MAX_COMPACT_WINDOW_WIDTH ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   return 'fen' in thumbnail ? (
     <BoardThumbnail {...thumbnail} size={size} />
   ) : (
