@@ -1,27 +1,38 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { INSIGHTS_TABS, type InsightsTab } from '../../ui/coaching/insightsTabs';
 import { SegmentedControl } from '../../ui/primitives/SegmentedControl';
-import { SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
+import { CompactTabBar } from './CompactTabBar';
+
+/** One row of segments is lower than this, also with text at 200%. */
+const WRAPPED_HEIGHT = 1.8 * MIN_TOUCH_SIZE;
 
 interface InsightsTabBarProps {
   tab: InsightsTab;
   onSelect: (tab: InsightsTab) => void;
 }
 
-/** The bar is fixed above the content, so labels that do not fit scroll instead of wrapping. */
+/** Shows the four labels, or the compact bar when they would wrap to a second row. */
 export function InsightsTabBar({ tab, onSelect }: InsightsTabBarProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const layoutKey = `${i18n.language} ${width} ${fontScale}`;
+  const [wrappedLayoutKey, setWrappedLayoutKey] = useState<string | null>(null);
+
+  function detectWrap(event: LayoutChangeEvent) {
+    if (event.nativeEvent.layout.height > WRAPPED_HEIGHT) {
+      setWrappedLayoutKey(layoutKey);
+    }
+  }
+
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <View style={styles.control}>
+    <View key={layoutKey} onLayout={detectWrap} style={styles.bar}>
+      {wrappedLayoutKey === layoutKey ? (
+        <CompactTabBar selectedTab={tab} onSelect={onSelect} />
+      ) : (
         <SegmentedControl
           label={t('app.tabs.insights')}
           optionRole="tab"
@@ -29,13 +40,11 @@ export function InsightsTabBar({ tab, onSelect }: InsightsTabBarProps) {
           selectedValue={tab}
           onSelect={onSelect}
         />
-      </View>
-    </ScrollView>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
-  control: { flexGrow: 1 },
+  bar: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { TimeCoachChoice } from '../../state/coaching/insightsQueries';
 import { useExportInsights } from '../../state/coaching/useExportInsights';
@@ -12,6 +12,7 @@ import { IconButton } from '../../ui/primitives/IconButton';
 import { QueryContent } from '../../ui/screen/QueryContent';
 import { Screen } from '../../ui/screen/Screen';
 import { TabHeader } from '../../ui/screen/TabHeader';
+import { MAX_CONTENT_WIDTH } from '../../ui/theme/tokens';
 import { CalendarTab } from './calendar/CalendarTab';
 import { EmptyTab } from './EmptyTab';
 import { InsightsTabBar } from './InsightsTabBar';
@@ -20,10 +21,12 @@ import { OpeningsTab } from './scores/OpeningsTab';
 import { TabScrollView } from './TabScrollView';
 import { TimeCoachTab } from './time-coach/TimeCoachTab';
 
-const MAX_PLAYER_PICKER_WIDTH = 164;
+/** The width that the margins, the title and the export button keep beside a long name. */
+const RESERVED_HEADER_WIDTH = 226;
 
 export function ProInsights() {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const [tab, setTab] = useState<InsightsTab>('timeCoach');
   const [choice, setChoice] = useState<TimeCoachChoice>({ category: null, interval: 'week' });
   const allowsEveryone = tab === 'timeCoach' || tab === 'calendar';
@@ -54,7 +57,7 @@ export function ProInsights() {
 
   const header = (
     <TabHeader title={t('app.tabs.insights')}>
-      <View style={styles.playerPicker}>
+      <View style={{ maxWidth: Math.min(width, MAX_CONTENT_WIDTH) - RESERVED_HEADER_WIDTH }}>
         <PlayerPicker
           players={playersQuery.data ?? []}
           playerKey={playerKey}
@@ -78,7 +81,3 @@ export function ProInsights() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  playerPicker: { flexShrink: 1, maxWidth: MAX_PLAYER_PICKER_WIDTH },
-});
