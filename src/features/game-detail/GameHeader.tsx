@@ -64,13 +64,13 @@ export function GameHeader({ record, names, verdicts, hasLockedVerdict }: GameHe
             {detail}
           </AppText>
         ))}
-        {/* The verdict card names the side of each badge for screen readers. */}
+        {/* The badges follow the order of the names. Screen readers get the verdict card. */}
         {verdicts.length > 0 && (
-          <View aria-hidden style={styles.badges}>
+          <LeftToRight aria-hidden style={styles.badges}>
             {verdicts.map(({ side, verdict }) => (
               <VerdictBadge key={side} verdict={verdict} />
             ))}
-          </View>
+          </LeftToRight>
         )}
         {hasLockedVerdict && <VerdictTeaser />}
       </View>
@@ -82,5 +82,12 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
   texts: { flex: 1, alignSelf: 'center' },
   title: { maxWidth: '100%', alignSelf: 'flex-start', marginBottom: SPACING.xs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.sm },
+  badges: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    marginTop: SPACING.sm,
+  },
 });

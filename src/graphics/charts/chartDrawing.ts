@@ -30,7 +30,7 @@ export interface ChartLabel extends Point {
 }
 
 /** The position of a selectable ply, and the shapes that mark it while it is selected. */
-export interface ChartTarget extends Point {
+interface ChartTarget extends Point {
   ply: number;
   highlight: ChartShape[];
 }
