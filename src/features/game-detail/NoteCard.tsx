@@ -31,7 +31,9 @@ export function NoteCard({ note, onEdit }: { note: string; onEdit: () => void })
           onPress={onEdit}
         />
       </View>
-      <AppText selectable>{note}</AppText>
+      <AppText selectable style={styles.note}>
+        {note}
+      </AppText>
     </Card>
   );
 }
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginEnd: -SPACING.md,
   },
+  // A note need not be in the app's language.
+  note: { writingDirection: 'auto' },
 });
