@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { ReplayFrame } from '../../domain/game/replayFrames';
-import { useServices } from '../../state/useAppRuntime';
+import { useKeepAwake } from '../../state/useKeepAwake';
 
 export interface Playback {
   frameIndex: number;
@@ -11,16 +11,6 @@ export interface Playback {
   seekFrame: (frameIndex: number) => void;
   /** Pauses or plays. On the last frame it plays from the first. */
   togglePlayback: () => void;
-}
-
-/** A replay runs for minutes without a touch, which would let the screen lock. */
-function useKeepAwake(isEnabled: boolean) {
-  const { keepAwake, logError } = useServices();
-  useEffect(() => {
-    if (!isEnabled) return undefined;
-    keepAwake.setKeepAwake(true).catch(logError);
-    return () => void keepAwake.setKeepAwake(false).catch(logError);
-  }, [isEnabled, keepAwake, logError]);
 }
 
 /** Plays `frames` from the start, or opens paused when `initialFrameIndex` is given. */
@@ -37,6 +27,7 @@ export function usePlayback(
   const isPlaying = !state.isPaused && frameIndex < lastFrameIndex;
   const durationMs = frames[frameIndex]?.durationMs;
 
+  // A replay runs for minutes without a touch, which would let the screen lock.
   useKeepAwake(isPlaying);
   useEffect(() => {
     if (!isPlaying) return undefined;
