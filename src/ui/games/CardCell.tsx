@@ -33,5 +33,6 @@ const styles = StyleSheet.create({
   cell: { marginHorizontal: SCREEN_MARGIN, overflow: 'hidden' },
   firstCell: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastCell: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  divider: { paddingHorizontal: SPACING.lg },
+  // The height is fixed because the list does not measure a cell again after a 1 pt change.
+  divider: { height: 1, paddingHorizontal: SPACING.lg },
 });
