@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { callDevControl, emulateDevice } from './app';
+import { emulateFontScale } from './largeText';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const LAYOUT_DELAY_MS = 300;
@@ -23,9 +24,12 @@ export async function captureState(page: Page, name: string) {
   }
 }
 
-/** Like `captureState`, and also on a tablet and at 320 pt in each of `LANGUAGE_TAGS`. */
+/** Like `captureState`, and also with 200% text, on a tablet and at 320 pt in each of `LANGUAGE_TAGS`. */
 export async function captureScreen(page: Page, name: string) {
   await captureState(page, name);
+  const restoreFontScale = await emulateFontScale(page, 2);
+  await writeScreenshot(page, `${name}-large-text`);
+  await restoreFontScale();
   for (const deviceName of ['tablet', 'small'] as const) {
     await emulateDevice(page, deviceName);
     await writeScreenshot(page, `${name}-${deviceName}`);

@@ -33,3 +33,33 @@ it.each([
 it('leaves empty details out of a joined line', () => {
   expect(formatters.joinDetails(['Blitz', null, '', '42 moves'])).toBe('Blitz · 42 moves');
 });
+
+it.each([
+  ['de-DE', '1.234,5'],
+  ['fa-IR', '۱٬۲۳۴٫۵'],
+])('formats a number for %s', (deviceTag, expectedText) => {
+  expect(buildLocalization(deviceTag).formatters.formatNumber(1234.5)).toBe(expectedText);
+});
+
+it.each([
+  ['de-DE', 'Dezember 2026'],
+  ['ja-JP', '2026年12月'],
+  ['fa-IR', 'دسامبر ۲۰۲۶'],
+])('names the Gregorian month for %s', (deviceTag, expectedText) => {
+  const epochMs = Date.parse('2026-12-17T12:00:00.000Z');
+
+  expect(buildLocalization(deviceTag).formatters.formatDate(epochMs, 'monthAndYear')).toBe(
+    expectedText,
+  );
+});
+
+it.each(['ar-EG', 'ar-MA', 'de-CH'])(
+  'formats a count inside a sentence like other numbers for %s',
+  (deviceTag) => {
+    const localization = buildLocalization(deviceTag);
+
+    const sentence = localization.t('chess.gameCount', { count: 1200 });
+
+    expect(sentence).toContain(localization.formatters.formatNumber(1200));
+  },
+);

@@ -2,22 +2,43 @@ import englishMessages from './locales/en';
 
 export type TextDirection = 'ltr' | 'rtl';
 
-export interface Language {
+interface Script {
+  direction: TextDirection;
+  /** True when Inter and Literata lack the script. */
+  usesSystemFont: boolean;
+}
+
+export interface Language extends Script {
   tag: string;
   /** The name of the language in that language. */
   nativeName: string;
-  direction: TextDirection;
-  /** True when Inter and Literata lack the language's script. */
-  usesSystemFont: boolean;
+  /** Evaluates the messages on the first call, so unused languages cost no startup time. */
   loadMessages: () => object;
 }
 
-export const ENGLISH: Language = {
-  tag: 'en',
-  nativeName: 'English',
-  direction: 'ltr',
-  usesSystemFont: false,
-  loadMessages: () => englishMessages,
-};
+const BUNDLED_FONT_SCRIPT: Script = { direction: 'ltr', usesSystemFont: false };
+const SYSTEM_FONT_SCRIPT: Script = { direction: 'ltr', usesSystemFont: true };
+const RIGHT_TO_LEFT_SCRIPT: Script = { direction: 'rtl', usesSystemFont: true };
 
-export const LANGUAGES: readonly Language[] = [ENGLISH];
+function defineLanguage(
+  tag: string,
+  nativeName: string,
+  requireMessages: () => unknown,
+  script = BUNDLED_FONT_SCRIPT,
+): Language {
+  return { tag, nativeName, ...script, loadMessages: () => requireMessages() as object };
+}
+
+export const ENGLISH = defineLanguage('en', 'English', () => englishMessages);
+
+/** In the order of the language picker. */
+export const LANGUAGES: readonly Language[] = [
+  defineLanguage('de', 'Deutsch', () => require('./locales/de.json')),
+  ENGLISH,
+  defineLanguage('ru', 'Русский', () => require('./locales/ru.json')),
+  defineLanguage('uk', 'Українська', () => require('./locales/uk.json')),
+  defineLanguage('he', 'עברית', () => require('./locales/he.json'), RIGHT_TO_LEFT_SCRIPT),
+  defineLanguage('ar', 'العربية', () => require('./locales/ar.json'), RIGHT_TO_LEFT_SCRIPT),
+  defineLanguage('fa', 'فارسی', () => require('./locales/fa.json'), RIGHT_TO_LEFT_SCRIPT),
+  defineLanguage('ja', '日本語', () => require('./locales/ja.json'), SYSTEM_FONT_SCRIPT),
+];

@@ -30,7 +30,7 @@ export function AppearanceProvider({
   const language = resolveLanguage(languageTag, deviceTags);
   const locale = resolveFormatLocale(language, deviceTags);
   const { direction, usesSystemFont } = language;
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const i18n = useMemo(() => createI18n(language, locale), [language, locale]);
   const formatters = useMemo(
     () =>
       createFormatters({

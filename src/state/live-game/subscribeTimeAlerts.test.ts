@@ -125,6 +125,18 @@ describe('voice', () => {
     return app.services.speech.speakText.mock.calls.map(([text]) => text);
   }
 
+  it('speaks in the language of the app', async () => {
+    const app = await launchRunningGame({
+      isPro: true,
+      settings: { voice: true, language: 'de' },
+      control: buildTimeControl({ baseMs: 121_000 }),
+    });
+
+    jest.advanceTimersByTime(1_000);
+
+    expect(app.services.speech.speakText).toHaveBeenCalledWith('Weiß, 2 Minuten', 'de');
+  });
+
   it('announces each full minute under five, and ten seconds', async () => {
     const app = await launchRunningGame({
       ...voiceOptions,
