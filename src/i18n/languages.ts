@@ -33,8 +33,20 @@ export const ENGLISH = defineLanguage('en', 'English', () => englishMessages);
 
 /** In the order of the language picker. */
 export const LANGUAGES: readonly Language[] = [
+  defineLanguage('id', 'Bahasa Indonesia', () => require('./locales/id.json')),
+  defineLanguage('da', 'Dansk', () => require('./locales/da.json')),
   defineLanguage('de', 'Deutsch', () => require('./locales/de.json')),
   ENGLISH,
+  defineLanguage('es', 'Español', () => require('./locales/es.json')),
+  defineLanguage('fr', 'Français', () => require('./locales/fr.json')),
+  defineLanguage('it', 'Italiano', () => require('./locales/it.json')),
+  defineLanguage('nl', 'Nederlands', () => require('./locales/nl.json')),
+  defineLanguage('nb', 'Norsk bokmål', () => require('./locales/nb.json')),
+  defineLanguage('pt-BR', 'Português (Brasil)', () => require('./locales/pt-BR.json')),
+  defineLanguage('ro', 'Română', () => require('./locales/ro.json')),
+  defineLanguage('fi', 'Suomi', () => require('./locales/fi.json')),
+  defineLanguage('sv', 'Svenska', () => require('./locales/sv.json')),
+  defineLanguage('vi', 'Tiếng Việt', () => require('./locales/vi.json')),
   defineLanguage('ru', 'Русский', () => require('./locales/ru.json')),
   defineLanguage('uk', 'Українська', () => require('./locales/uk.json')),
   defineLanguage('he', 'עברית', () => require('./locales/he.json'), RIGHT_TO_LEFT_SCRIPT),
