@@ -43,22 +43,27 @@ export function BudgetEditorSheet({ budget, overview, onClose }: BudgetEditorShe
       onSave={submitForm}
       onClose={onClose}
     >
-      <View style={styles.row}>
-        {FIELDS.map(({ name, labelKey, maximum }) => (
-          <View key={name} style={styles.field}>
-            <View style={styles.row}>
-              <NumberField
-                label={t(labelKey)}
-                value={input[name]}
-                onChangeText={(text) => setInput({ ...input, [name]: text })}
-                isInvalid={errors[name] !== undefined}
+      <View style={styles.fields}>
+        <View style={styles.row}>
+          {FIELDS.map(({ name, labelKey }) => (
+            <NumberField
+              key={name}
+              label={t(labelKey)}
+              value={input[name]}
+              onChangeText={(text) => setInput({ ...input, [name]: text })}
+              isInvalid={errors[name] !== undefined}
+            />
+          ))}
+        </View>
+        <View style={styles.row}>
+          {FIELDS.map(({ name, maximum }) => (
+            <View key={name} style={styles.error}>
+              <FieldError
+                message={errors[name] && t(`budgets.errors.${errors[name]}`, { maximum })}
               />
             </View>
-            <FieldError
-              message={errors[name] && t(`budgets.errors.${errors[name]}`, { maximum })}
-            />
-          </View>
-        ))}
+          ))}
+        </View>
       </View>
       {limit && (
         <View accessible>
@@ -76,5 +81,6 @@ export function BudgetEditorSheet({ budget, overview, onClose }: BudgetEditorShe
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1, gap: SPACING.xs },
+  fields: { gap: SPACING.xs },
+  error: { flex: 1 },
 });

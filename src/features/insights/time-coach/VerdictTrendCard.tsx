@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { TimeCoach } from '../../../domain/coaching/timeCoach';
+import { isolateText } from '../../../i18n/bidi';
 import type { VerdictColumn } from '../../../reports/insights/insightContent';
 import {
   describeTimeTrouble,
@@ -34,7 +35,7 @@ function DateAxis({ columns }: { columns: readonly VerdictColumn[] }) {
         .filter((_, columnIndex) => columnIndex % 2 === 1)
         .map(({ axisLabel }) => (
           <View key={axisLabel} style={styles.axisLabel}>
-            <AxisText>{axisLabel}</AxisText>
+            <AxisText>{isolateText(axisLabel, 'ltr')}</AxisText>
           </View>
         ))}
     </View>
