@@ -1,6 +1,4 @@
 import { useEffect, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppRuntime } from '../src/state/useAppRuntime';
 import type { ServiceControls } from './createDevServices';
@@ -17,13 +15,5 @@ export function DevTools({ serviceControls }: { serviceControls: ServiceControls
   useEffect(() => {
     globalThis.devControls = controls;
   }, [controls]);
-  return (
-    <SafeAreaProvider style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <DevMenu controls={controls} />
-    </SafeAreaProvider>
-  );
+  return <DevMenu controls={controls} />;
 }
-
-const styles = StyleSheet.create({
-  overlay: { pointerEvents: 'box-none' },
-});
