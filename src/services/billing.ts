@@ -15,8 +15,8 @@ export interface BillingService {
   requestPurchase: (productId: ProductId) => Promise<Purchase | null>;
   /** Lists the account's purchases without user interaction. */
   queryPurchases: () => Promise<Purchase[]>;
-  /** Reloads the account's purchases. Resolves to false when the user cancels the sign-in. */
-  syncPurchases: () => Promise<boolean>;
+  /** Reloads the account's purchases. iOS reports a cancelled sign-in as a failure. */
+  syncPurchases: () => Promise<void>;
   /** Finishes each paid transaction reported so far. Call it after persisting the entitlement. */
   acknowledgePurchases: () => Promise<void>;
   /** Reports each change of the purchases, such as a renewal or an approved payment. */

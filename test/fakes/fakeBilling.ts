@@ -66,7 +66,7 @@ export function createFakeBilling(
       return purchase;
     },
     queryPurchases,
-    syncPurchases: () => connectToStore().then(() => true),
+    syncPurchases: connectToStore,
     acknowledgePurchases: connectToStore,
     subscribe: changes.subscribe,
     openSubscriptionPage: connectToStore,

@@ -178,11 +178,16 @@ describe('App Store', () => {
     expect(purchase.purchaseState).toBe('purchased');
   });
 
-  it('reports a cancelled sign-in during a restore', async () => {
+  it('applies no timeout to the sign-in of a restore', async () => {
     const { billing, iap } = createFixture('ios');
-    iap.restorePurchases.mockRejectedValue(buildIapError('user-cancelled'));
+    iap.restorePurchases.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 60_000)),
+    );
 
-    expect(await billing.syncPurchases()).toBe(false);
+    const result = billing.syncPurchases();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    await expect(result).resolves.toBeUndefined();
   });
 
   it('rejects a failed restore', async () => {

@@ -110,16 +110,10 @@ export function createBillingService(
     return purchase;
   }
 
-  async function syncPurchases(): Promise<boolean> {
+  async function syncPurchases(): Promise<void> {
     // Only the connection has a timeout: restoring waits for the user's App Store password.
     await callStore(() => Promise.resolve());
-    try {
-      await iap.restorePurchases();
-      return true;
-    } catch (error) {
-      if (getErrorCode(error) === 'user-cancelled') return false;
-      throw error;
-    }
+    await iap.restorePurchases();
   }
 
   async function acknowledgePurchases(): Promise<void> {

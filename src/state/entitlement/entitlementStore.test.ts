@@ -110,6 +110,32 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(store.getState().entitlement.kind).toBe('lifetime');
   });
 
+  it('keeps an approved payment when an earlier query replies without it', async () => {
+    const { iap, launchStore } = createFixture(platform);
+    iap.getAvailablePurchases
+      .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5_000, [])))
+      .mockResolvedValue([buildTransaction(platform)]);
+    const store = await launchStore();
+
+    iap.emitTransaction(buildTransaction(platform));
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(store.getState().entitlement.kind).toBe('lifetime');
+  });
+
+  it('stays free when an earlier query replies with a refunded purchase', async () => {
+    const { iap, services, launchStore } = createFixture(platform, LIFETIME);
+    iap.getAvailablePurchases.mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(resolve, 5_000, [buildTransaction(platform)])),
+    );
+    const store = await launchStore();
+
+    services.appState.setForeground(true);
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(store.getState().entitlement.pro).toBe(false);
+  });
+
   it('unlocks a purchase that cannot be persisted', async () => {
     const { iap, services, launchStore } = createFixture(platform);
     services.keyValueStore.setItem.mockRejectedValue(new Error('disk full'));

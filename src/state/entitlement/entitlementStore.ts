@@ -34,7 +34,14 @@ export async function createEntitlementStore(services: Services): Promise<Entitl
     purchaseProduct,
     restorePurchases,
   }));
-  let completedPurchaseCount = 0;
+  let latestRequestId = 0;
+  // The reply to an earlier request is stale: it may lack a purchase, or list a refunded one.
+  let appliedRequestId = 0;
+
+  function createRequestId(): number {
+    latestRequestId += 1;
+    return latestRequestId;
+  }
 
   /** Never rejects: the query of the next launch repeats a failed write. */
   async function saveEntitlement(entitlement: Entitlement): Promise<void> {
@@ -45,7 +52,7 @@ export async function createEntitlementStore(services: Services): Promise<Entitl
   }
 
   async function queryEntitlement(): Promise<BillingOutcome> {
-    const initialPurchaseCount = completedPurchaseCount;
+    const requestId = createRequestId();
     const purchases = await billing.queryPurchases();
     const nowMs = timeSource.getEpochMs();
     const cachedEntitlement = store.getState().entitlement;
@@ -57,8 +64,8 @@ export async function createEntitlementStore(services: Services): Promise<Entitl
     const entitlement = network.isOnline()
       ? reportedEntitlement
       : buildOfflineEntitlement(cachedEntitlement, purchases, nowMs);
-    const isStale = completedPurchaseCount !== initialPurchaseCount;
-    if (!isStale && (entitlement.pro || cachedEntitlement.pro)) {
+    if (requestId > appliedRequestId && (entitlement.pro || cachedEntitlement.pro)) {
+      appliedRequestId = requestId;
       await saveEntitlement(entitlement);
     }
     billing.acknowledgePurchases().catch(logError);
@@ -83,14 +90,15 @@ export async function createEntitlementStore(services: Services): Promise<Entitl
       await billing.acknowledgePurchases();
       throw new Error(`The store returned an expired transaction for productId ${productId}`);
     }
-    completedPurchaseCount += 1;
+    appliedRequestId = createRequestId();
     await saveEntitlement(entitlement);
     billing.acknowledgePurchases().catch(logError);
     return 'unlocked';
   }
 
   async function restorePurchases(): Promise<BillingOutcome> {
-    return (await billing.syncPurchases()) ? queryEntitlement() : 'cancelled';
+    await billing.syncPurchases();
+    return queryEntitlement();
   }
 
   function refreshEntitlement(): void {
