@@ -38,11 +38,10 @@ export function createExpoServices(): ExpoServices {
     analysis: createLichessService({ fetch, importUrl: LICHESS_IMPORT_URL, appVersion }),
     appState: createAppStateService(AppState),
     audio: createAudioService(Audio, SOUND_SOURCES, logError),
-    files: createFileService({
-      documentPicker: DocumentPicker,
-      fileSystem: FileSystem,
-      sharing: Sharing,
-    }),
+    files: createFileService(
+      { documentPicker: DocumentPicker, fileSystem: FileSystem, sharing: Sharing },
+      Platform.OS,
+    ),
     haptics: createHapticsService(Haptics),
     keepAwake: createKeepAwakeService(KeepAwake),
     keyValueStore: AsyncStorage,

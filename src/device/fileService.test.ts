@@ -22,9 +22,6 @@ function createFakeFileSystem(textByUri) {
     }
   }
   class File extends Entry {
-    get size() {
-      return Buffer.byteLength(textByUri.get(this.uri));
-    }
     create() {
       if (this.exists) throw new Error(`${this.uri} already exists`);
       textByUri.set(this.uri, '');
@@ -43,15 +40,18 @@ function createFakeFileSystem(textByUri) {
   return { File, Directory: Entry, Paths: { cache: new Entry('file:///cache') } };
 }
 
-function createFixture() {
+function createFixture(platform = 'ios') {
   const textByUri = new Map();
   const shareAsync = jest.fn(async () => {});
   const getDocumentAsync = jest.fn(async () => ({ canceled: true, assets: null }));
-  const service = createFileService({
-    documentPicker: { getDocumentAsync },
-    fileSystem: createFakeFileSystem(textByUri),
-    sharing: { shareAsync },
-  });
+  const service = createFileService(
+    {
+      documentPicker: { getDocumentAsync },
+      fileSystem: createFakeFileSystem(textByUri),
+      sharing: { shareAsync },
+    },
+    platform,
+  );
 
   function selectDocument(text) {
     textByUri.set(PICKED_URI, text);
@@ -59,7 +59,7 @@ function createFixture() {
     getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
   }
 
-  return { service, textByUri, shareAsync, selectDocument };
+  return { service, textByUri, shareAsync, getDocumentAsync, selectDocument };
 }
 
 async function* generateFailingChunks() {
@@ -133,6 +133,28 @@ describe('shareFile', () => {
 describe('pickFile', () => {
   it('resolves to null when the user cancels', async () => {
     expect(await createFixture().service.pickFile()).toBeNull();
+  });
+
+  it.each([
+    { platform: 'ios', copyToCacheDirectory: true },
+    { platform: 'android', copyToCacheDirectory: false },
+  ])(
+    'sets copyToCacheDirectory to $copyToCacheDirectory on $platform',
+    async ({ platform, copyToCacheDirectory }) => {
+      const { service, getDocumentAsync } = createFixture(platform);
+
+      await service.pickFile();
+
+      expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory });
+    },
+  );
+
+  it("reports the provider's size without reading the file", async () => {
+    const { service, getDocumentAsync } = createFixture('android');
+    const asset = { name: 'video.mp4', uri: 'content://media/document/7', size: 2_000_000_000 };
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+
+    expect(await service.pickFile()).toMatchObject({ sizeBytes: 2_000_000_000 });
   });
 
   it('reports the size when the provider omits it', async () => {

@@ -34,11 +34,10 @@ async function writeChunks(file: FileSystem.File, chunks: OutgoingFile['chunks']
   }
 }
 
-export function createFileService({
-  documentPicker,
-  fileSystem,
-  sharing,
-}: FileLibraries): FileService {
+export function createFileService(
+  { documentPicker, fileSystem, sharing }: FileLibraries,
+  platform: string,
+): FileService {
   // Android rejects a share while another is open.
   const enqueueTask = createTaskQueue();
 
@@ -63,15 +62,17 @@ export function createFileService({
     // Providers disagree on the MIME types of .json and .pgn, so the caller judges the content.
     const result = await documentPicker.getDocumentAsync({
       type: '*/*',
-      copyToCacheDirectory: true,
+      // Android would copy on the main thread, before the caller can refuse a large file.
+      copyToCacheDirectory: platform !== 'android',
     });
     const asset = result.assets?.[0];
     if (asset === undefined) {
       return null;
     }
-    // `asset.size` is absent for some providers; the size of the copy is always known.
     const file = new fileSystem.File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    // Some Android providers omit the size.
+    const sizeBytes = asset.size ?? (await file.bytes()).length;
+    return { name: asset.name, sizeBytes, readBytes: () => file.bytes() };
   }
 
   return { shareFile: (file) => enqueueTask(() => shareFile(file)), pickFile };
