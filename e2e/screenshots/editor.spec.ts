@@ -19,7 +19,7 @@ test('Time Control Editor', async ({ page }) => {
   await tapButton(page, 'Add a period');
   await tapButton(page, 'Add a period');
   await page.getByLabel('Period 3: Seconds per move', { exact: true }).scrollIntoViewIfNeeded();
-  await captureState(page, 'editor-three-periods');
+  await captureScreen(page, 'editor-three-periods');
 
   await fillField('Period 3: Starts after move', '30');
   await fillField('Period 3: Time added, hours', '12');

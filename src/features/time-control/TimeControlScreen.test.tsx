@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildGame } from '../../../test/builders/buildGame';
 import { buildTimeControl } from '../../../test/builders/buildTimeControl';
@@ -145,6 +146,16 @@ it('asks before it discards changes', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('closes the keyboard that would cover the discard confirmation', async () => {
+  await openNewControl();
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Close');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('returns to Home after Discard', async () => {

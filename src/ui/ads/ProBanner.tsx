@@ -16,7 +16,7 @@ const MIN_WIDTH_FOR_ICON = 375;
 export function ProBanner({ onUpgrade }: AdSlotProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={t('banner.label')}
@@ -24,7 +24,7 @@ export function ProBanner({ onUpgrade }: AdSlotProps) {
       onPress={() => onUpgrade()}
       style={[styles.banner, { backgroundColor: colors.accentContainer }]}
     >
-      {width >= MIN_WIDTH_FOR_ICON && (
+      {width / fontScale >= MIN_WIDTH_FOR_ICON && (
         <View style={styles.icon}>
           <PieceImage type="n" color="w" size={32} />
         </View>

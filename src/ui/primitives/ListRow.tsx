@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
@@ -9,6 +9,9 @@ import type { TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+/** Larger text needs the width of the decorative icon. */
+const MAX_FONT_SCALE_FOR_ICON = 1.5;
 
 interface ListRowProps extends Omit<ComponentProps<typeof Touchable>, 'children'> {
   title: string;
@@ -35,6 +38,7 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={title}
@@ -43,7 +47,9 @@ export function ListRow({
       style={[styles.row, style]}
       {...props}
     >
-      {icon && <Icon icon={icon} color={color ?? 'accent'} />}
+      {icon && fontScale <= MAX_FONT_SCALE_FOR_ICON && (
+        <Icon icon={icon} color={color ?? 'accent'} />
+      )}
       <View style={styles.content}>
         <View style={styles.texts}>
           <AppText variant={titleVariant} color={color}>

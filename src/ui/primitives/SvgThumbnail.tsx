@@ -11,6 +11,7 @@ export function SvgThumbnail({ svg, size }: { svg: string; size: DimensionValue 
     <Image
       aria-hidden
       source={{ uri }}
+      recyclingKey={svg}
       cachePolicy="memory"
       style={{ width: size, aspectRatio: 1, borderRadius: RADIUS.badge }}
     />

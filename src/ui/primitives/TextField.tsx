@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ComponentRef, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
@@ -11,6 +11,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
   onFocus?: () => void;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function TextField({ label, error, onFocus, style, ...inputProps }: TextFieldProps) {
@@ -42,7 +43,7 @@ export function TextField({ label, error, onFocus, style, ...inputProps }: TextF
             borderColor: error === undefined ? validBorderColor : colors.error,
             textAlign: direction === 'rtl' ? 'right' : 'left',
           },
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline ? styles.multiline : styles.singleLine,
           style,
         ]}
         {...inputProps}
@@ -63,5 +64,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // With a `lineHeight`, iOS draws a single line off center.
+  singleLine: { lineHeight: undefined },
   multiline: { minHeight: 120, maxHeight: 220, textAlignVertical: 'top' },
 });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../primitives/AppText';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../theme/tokens';
+
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 interface TabHeaderProps {
   title: string;
@@ -11,9 +13,13 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, children }: TabHeaderProps) {
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="largeTitle">
+      <AppText
+        role="heading"
+        variant={width < MIN_WIDTH_FOR_LARGE_TITLE ? 'headline' : 'largeTitle'}
+      >
         {title}
       </AppText>
       <View style={styles.actions}>{children}</View>
@@ -33,9 +39,11 @@ const styles = StyleSheet.create({
   },
   actions: {
     minHeight: MIN_TOUCH_SIZE,
+    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
   },
 });

@@ -1,4 +1,12 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 
 import { useAnnouncement } from '../useAnnouncement';
 
@@ -9,7 +17,7 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-type ShowToast = (toast: Toast | null) => void;
+type ShowToast = Dispatch<SetStateAction<Toast | null>>;
 
 const CurrentToastContext = createContext<Toast | null>(null);
 const ShowToastContext = createContext<ShowToast | null>(null);

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getSearchWords, matchesSearch } from '../../domain/diary/searchText';
 import { AppText } from '../primitives/AppText';
 import { DividedList } from '../primitives/Card';
 import { Icon } from '../primitives/Icon';
@@ -31,8 +32,8 @@ export function OptionSheet<Value extends string | number | null>({
 }: OptionSheetProps<Value>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(query));
+  const searchWords = getSearchWords(searchText);
+  const matches = options.filter(({ label }) => matchesSearch(label, searchWords));
   return (
     <Sheet {...sheetProps}>
       {options.length > MAX_VISIBLE_OPTION_COUNT && (

@@ -1,26 +1,30 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../primitives/AppText';
 import { useTheme } from '../theme/theme';
-import {
-  MAX_CONTENT_WIDTH,
-  MOTION_DURATION_MS,
-  RADIUS,
-  SCREEN_MARGIN,
-  SPACING,
-} from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 import { Overlay } from './Overlay';
 import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
   title: string;
   message?: string;
-  /** Called by a press outside, a drag down, Android's back button and iOS's escape gesture. */
-  onClose: () => void;
+  /**
+   * Called by a press outside, a drag down, Android's back button and iOS's escape gesture. Without
+   * it, the sheet cannot be dismissed.
+   */
+  onClose?: () => void;
   children: ReactNode;
 }
 
@@ -31,8 +35,13 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { scrimStyle, panelStyle, dragHandlers } = useSheetMotion(onClose);
 
+  // `KeyboardAvoidingView` ignores a keyboard that opened before its mount, which would cover the sheet.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
-    <Overlay onRequestClose={onClose}>
+    <Overlay onRequestClose={() => onClose?.()}>
       <View
         testID="sheet"
         aria-modal
@@ -52,15 +61,17 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
             },
           ]}
         >
-          <Pressable
-            role="button"
-            aria-label={t('common.dismiss')}
-            onPress={() => onClose()}
-            style={[StyleSheet.absoluteFill, styles.backdrop]}
-          />
+          {onClose && (
+            <Pressable
+              role="button"
+              aria-label={t('common.dismiss')}
+              onPress={() => onClose()}
+              style={[StyleSheet.absoluteFill, styles.backdrop]}
+            />
+          )}
           <Animated.View style={[styles.panel, { backgroundColor: colors.surface }, panelStyle]}>
             <View {...dragHandlers} style={styles.header}>
-              <View style={[styles.handle, { backgroundColor: colors.border }]} />
+              <View style={[styles.handle, onClose && { backgroundColor: colors.border }]} />
               <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
                 {title}
               </AppText>

@@ -8,7 +8,7 @@ const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 64;
 
 /** Raises a sheet on mount, and calls `onDismiss` when its header is dragged down. */
-export function useSheetMotion(onDismiss: () => void) {
+export function useSheetMotion(onDismiss: (() => void) | undefined) {
   const offset = useSharedValue(ENTRY_OFFSET);
   const dragStartY = useRef(0);
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offset]);
@@ -26,7 +26,7 @@ export function useSheetMotion(onDismiss: () => void) {
   }
 
   const dragHandlers: ViewProps = {
-    onStartShouldSetResponder: () => true,
+    onStartShouldSetResponder: () => onDismiss !== undefined,
     onResponderGrant(event) {
       dragStartY.current = event.nativeEvent.pageY;
     },
@@ -34,7 +34,7 @@ export function useSheetMotion(onDismiss: () => void) {
     onResponderRelease(event) {
       resetOffset();
       if (getDragDistance(event) >= DISMISS_DISTANCE) {
-        onDismiss();
+        onDismiss?.();
       }
     },
     onResponderTerminate: resetOffset,
