@@ -12,7 +12,7 @@ test('Home', async ({ page }) => {
 
   await callDevControl(page, 'seedData', {
     controls: SAMPLE_CONTROLS,
-    games: [buildGame({ whiteName: 'Priya', blackName: 'Mateo' })],
+    games: [buildGame(), buildGame({ id: 'game-2', whiteName: 'Priya', blackName: 'Mateo' })],
   });
   await callDevControl(page, 'updateSettings', {
     lastControlId: 'blitz',
@@ -24,7 +24,7 @@ test('Home', async ({ page }) => {
   await captureState(page, 'home-returning');
 
   await tapButton(page, 'Name of the White player');
-  await captureState(page, 'home-player-names');
+  await captureScreen(page, 'home-player-names');
   await tapButton(page, 'Cancel');
 
   await callDevControl(page, 'updateSettings', { lastControlId: 'tournament-three-periods' });

@@ -60,7 +60,7 @@ test('result', async ({ page }) => {
   await callDevControl(page, 'freezeTime');
 
   await playGame(page, BOARD_MOVES, WHITE_RESIGNS);
-  await captureState(page, 'result-free-teaser');
+  await captureScreen(page, 'result-free-teaser');
   await callDevControl(page, 'setPro', true);
   await captureScreen(page, 'result-win');
   await page.getByText('Missed').last().scrollIntoViewIfNeeded();
@@ -68,7 +68,7 @@ test('result', async ({ page }) => {
 
   await tapButton(page, 'Rematch');
   await finishGame(page, BOARD_MOVES, AGREED_DRAW);
-  await captureState(page, 'result-match-score');
+  await captureScreen(page, 'result-match-score');
   await closeResult(page);
 
   await playGame(page, BOARD_MOVES.slice(0, 52), AGREED_DRAW);

@@ -20,7 +20,7 @@ export function ControlList({ onSelect }: { onSelect: (control: TimeControl) => 
   const { data: controls, isError, refetch } = useCustomControlsQuery();
   const deleteControl = useDeleteControl();
   const [arePresetsOpen, setArePresetsOpen] = useState(false);
-  const openEditor = () => router.push('/time-control');
+  const openEditor = () => router.navigate('/time-control');
   return (
     <View>
       <View style={styles.header}>

@@ -27,7 +27,7 @@ export function CustomControlRow({ control, onSelect, onDelete }: CustomControlR
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = () => setIsMenuOpen(true);
   const openEditor = () =>
-    router.push({ pathname: '/time-control', params: { controlId: control.id } });
+    router.navigate({ pathname: '/time-control', params: { controlId: control.id } });
   return (
     <View style={styles.row}>
       <ListRow

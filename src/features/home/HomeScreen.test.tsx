@@ -49,6 +49,23 @@ describe('controls', () => {
     expect(screen.getByText('Last played · Rapid')).toBeOnTheScreen();
   });
 
+  it('tells a tournament preset from the standard one with the same notation', async () => {
+    await renderApp({ settings: { lastControlId: 'tournament-blitz' } });
+
+    expect(screen.getByText('Last played · Blitz · Tournament start')).toBeOnTheScreen();
+  });
+
+  it('opens one editor on a double tap', async () => {
+    const app = await renderApp();
+    const newButton = screen.getByRole('button', { name: 'New time control' });
+    await fireEvent.press(newButton);
+    await fireEvent.press(newButton);
+
+    await pressButton('Close');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
   it('opens the menu of a custom control on a long press', async () => {
     await renderApp({ controls: [control] });
 
@@ -98,6 +115,26 @@ describe('player names', () => {
     await pressButton('Use Priya');
 
     expect(screen.getByLabelText('White')).toHaveDisplayValue('Priya');
+  });
+
+  it('gives the second suggested player to the side that has no name', async () => {
+    await renderApp({ games: [buildGame({ whiteName: 'Mateo', blackName: 'Priya' })] });
+    await pressButton(WHITE_NAME_BUTTON);
+    await pressButton('Use Priya');
+
+    await pressButton('Use Mateo');
+
+    expect(screen.getByLabelText('Black')).toHaveDisplayValue('Mateo');
+  });
+
+  it('saves the names on the return key of the last field', async () => {
+    await renderApp();
+    await pressButton(WHITE_NAME_BUTTON);
+    await enterText('White', 'Ana');
+
+    await fireEvent(screen.getByLabelText('Black'), 'submitEditing');
+
+    expect(screen.getByRole('button', { name: WHITE_NAME_BUTTON })).toHaveTextContent('Ana');
   });
 
   it('swaps the colors', async () => {

@@ -46,9 +46,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.xs,
     paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.card,
   },
-  iconTile: { marginHorizontal: SPACING.md, padding: 10, borderRadius: RADIUS.field },
+  iconTile: { marginHorizontal: SPACING.xs, padding: 10, borderRadius: RADIUS.field },
   texts: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ import { Touchable } from '../../ui/primitives/Touchable';
 import { BRAND_COLORS, RADIUS, SPACING } from '../../ui/theme/tokens';
 import { PlayerButtons } from './PlayerButtons';
 
-const MAX_DISPLAY_NOTATION_LENGTH = 6;
+const MAX_DISPLAY_NOTATION_LENGTH = 'G/30 d5'.length;
 
 interface QuickStartCardProps {
   /** Undefined before the first game. */
@@ -38,6 +38,7 @@ export function QuickStartCard({ lastControl, onSelect }: QuickStartCardProps) {
           {joinDetails([
             t(lastControl ? 'home.lastPlayed' : 'home.quickStart'),
             control.name || t(`chess.category.${getCategory(control)}`),
+            control.isTournamentStart ? t('editor.tournamentStart') : null,
           ])}
         </AppText>
         <View style={styles.notationRow}>
@@ -78,8 +79,9 @@ const styles = StyleSheet.create({
     top: -12,
     left: SPACING.xs,
     right: SPACING.xs,
-    height: 128,
-    alignItems: 'flex-end',
+    height: 130,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
     overflow: 'hidden',
     opacity: 0.13,
   },

@@ -7,8 +7,9 @@ import { canAddMoves } from '../../domain/game/addMoves';
 import { getFlagCorrection } from '../../domain/game/flagCorrection';
 import { type Game, getPlayerNames } from '../../domain/game/game';
 import type { GameRecord } from '../../domain/game/gameRecord';
-import { type Side, SIDES } from '../../domain/game/side';
+import { type BySide, type Side, SIDES } from '../../domain/game/side';
 import { usePlayerSuggestions } from '../../state/games/playerQueries';
+import { useUpdateSettings } from '../../state/settings/useSettings';
 import { usePlayerLabels } from '../../ui/charts/useGameText';
 import { PlayerNamesSheet } from '../../ui/players/PlayerNamesSheet';
 import { ListCard } from '../../ui/primitives/Card';
@@ -29,9 +30,18 @@ export function GameCard({ record, hasSaveFailed, onEdit, onAddMoves }: GameCard
   const { game, board } = record;
   const names = usePlayerLabels(game);
   const suggestions = usePlayerSuggestions();
+  const updateSettings = useUpdateSettings();
   const [editedSide, setEditedSide] = useState<Side | null>(null);
   const correction = getFlagCorrection(record);
   const correctionKey = correction?.result === '1/2-1/2' ? 'changeToDraw' : 'changeToWin';
+
+  /** Also names the players of the next game that Home starts. */
+  function saveNames(playerNames: BySide<string>) {
+    onEdit({ whiteName: playerNames.white, blackName: playerNames.black });
+    updateSettings({ playerNames });
+    setEditedSide(null);
+  }
+
   return (
     <>
       <ListCard>
@@ -62,10 +72,7 @@ export function GameCard({ record, hasSaveFailed, onEdit, onAddMoves }: GameCard
           names={getPlayerNames(game)}
           suggestions={suggestions}
           initialSide={editedSide}
-          onSave={({ white, black }) => {
-            onEdit({ whiteName: white, blackName: black });
-            setEditedSide(null);
-          }}
+          onSave={saveNames}
           onClose={() => setEditedSide(null)}
         />
       )}

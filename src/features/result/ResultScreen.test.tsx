@@ -75,6 +75,19 @@ it('saves a name that is chosen from the suggestions', async () => {
   expect((await readPlayedGame(app)).blackName).toBe('Priya');
 });
 
+it('offers an edited name for the next game on Home', async () => {
+  await playResignedGame();
+  await pressButton('Edit name: Ben');
+  await enterText('Black', 'Carl');
+  await pressButton('Save');
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('button', { name: 'Name of the Black player' })).toHaveTextContent(
+    'Carl',
+  );
+});
+
 it('shows a Pro user the evidence for the verdict', async () => {
   await playResignedGame({ isPro: true });
 

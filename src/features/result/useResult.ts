@@ -44,7 +44,7 @@ export function useResult(gameId: string) {
       actions.takeBackEnding(game);
       router.replace('/play');
     },
-    openGameDetail: () => router.push(`/games/${gameId}`),
-    openAddMoves: () => router.push(`/games/${gameId}/add-moves`),
+    openGameDetail: () => router.navigate(`/games/${gameId}`),
+    openAddMoves: () => router.navigate(`/games/${gameId}/add-moves`),
   };
 }

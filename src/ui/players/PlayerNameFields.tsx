@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { type ComponentRef, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 
 import { MAX_PLAYER_NAME_LENGTH } from '../../domain/game/playerName';
 import { type BySide, getOpponent, type Side, SIDES } from '../../domain/game/side';
@@ -12,6 +12,8 @@ import { SPACING } from '../theme/tokens';
 interface PlayerNameFieldsProps {
   names: BySide<string>;
   onChange: (names: BySide<string>) => void;
+  /** Called by the return key of the last field. */
+  onSubmit?: () => void;
   /** The names of past players, most frequent first. */
   suggestions: readonly string[];
   /** The field that gets the focus on mount. */
@@ -21,23 +23,33 @@ interface PlayerNameFieldsProps {
 export function PlayerNameFields({
   names,
   onChange,
+  onSubmit,
   suggestions,
   initialSide,
 }: PlayerNameFieldsProps) {
   const { t } = useTranslation();
   const [activeSide, setActiveSide] = useState(initialSide ?? 'white');
+  const inputs = useRef<Partial<BySide<ComponentRef<typeof TextInput> | null>>>({});
   const matchingNames = suggestPlayerNames(suggestions, names, activeSide);
+
+  function focusField(side: Side) {
+    setActiveSide(side);
+    inputs.current[side]?.focus();
+  }
 
   function selectSuggestion(name: string) {
     onChange({ ...names, [activeSide]: name });
     if (names[getOpponent(activeSide)] === '') {
-      setActiveSide(getOpponent(activeSide));
+      focusField(getOpponent(activeSide));
     }
   }
 
   return SIDES.map((side) => (
     <View key={side} style={styles.field}>
       <TextField
+        ref={(input) => {
+          inputs.current[side] = input;
+        }}
         label={t(`chess.side.${side}`)}
         placeholder={t('common.optional')}
         value={names[side]}
@@ -50,7 +62,10 @@ export function PlayerNameFields({
         autoFocus={side === initialSide}
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="done"
+        selectTextOnFocus
+        enterKeyHint={side === 'white' ? 'next' : 'done'}
+        submitBehavior={side === 'white' ? 'submit' : 'blurAndSubmit'}
+        onSubmitEditing={() => (side === 'white' ? focusField('black') : onSubmit?.())}
       />
       {side === activeSide && matchingNames.length > 0 && (
         <ScrollView

@@ -26,16 +26,18 @@ export function PlayerNamesSheet({
 }: PlayerNamesSheetProps) {
   const { t } = useTranslation();
   const [editedNames, setEditedNames] = useState(names);
+  const saveNames = () => onSave(mapSides((side) => normalizePlayerName(editedNames[side])));
   return (
     <FormSheet
       title={t('common.players')}
       hasChanges={SIDES.some((side) => editedNames[side] !== names[side])}
-      onSave={() => onSave(mapSides((side) => normalizePlayerName(editedNames[side])))}
+      onSave={saveNames}
       {...sheetProps}
     >
       <PlayerNameFields
         names={editedNames}
         onChange={setEditedNames}
+        onSubmit={saveNames}
         suggestions={suggestions}
         initialSide={initialSide}
       />
