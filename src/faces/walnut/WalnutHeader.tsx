@@ -19,5 +19,5 @@ export function WalnutHeader({ side, name, moveText = '' }: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  corner: { maxWidth: '31%' },
+  corner: { maxWidth: '28%' },
 });

@@ -20,12 +20,16 @@ interface CanvasProps {
 export function Canvas({ box, isOverlay = false, testID, children }: CanvasProps) {
   const { scale } = useHalf().geometry;
   const { x, y, width, height } = box;
+  const frame = { left: x * scale, top: y * scale, width: width * scale, height: height * scale };
   return (
-    <View
-      testID={testID}
-      style={[styles.layer, isOverlay && styles.overlay, { left: x * scale, top: y * scale }]}
-    >
-      <Svg width={width * scale} height={height * scale} viewBox={`${x} ${y} ${width} ${height}`}>
+    <View testID={testID} style={[styles.layer, isOverlay && styles.overlay, frame]}>
+      {/* A phone truncates a numeric `Svg` size to an integer, which would misalign the layers. */}
+      <Svg
+        width="100%"
+        height="100%"
+        preserveAspectRatio="none"
+        viewBox={`${x} ${y} ${width} ${height}`}
+      >
         {children}
       </Svg>
     </View>

@@ -1,4 +1,5 @@
-import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '../../../ui/theme/theme';
 import { getTextStyle } from '../../../ui/theme/typography';
@@ -15,12 +16,13 @@ interface FaceTextProps {
   color?: string;
   lineCount?: number;
   isCentered?: boolean;
+  ellipsizeMode?: TextProps['ellipsizeMode'];
 }
 
 /** Returns null when the face has no font that can draw `text`. */
 function getFaceFontStyle(labelStyle: LabelStyle, text: string, scale: number): TextStyle | null {
-  const { font, fontSize = DEFAULT_FONT_SIZE, letterSpacing = 0, isUppercase = false } = labelStyle;
-  if (font === undefined || !canDrawText(font, isUppercase ? text.toUpperCase() : text)) {
+  const { font, fontSize = DEFAULT_FONT_SIZE, letterSpacing = 0 } = labelStyle;
+  if (font === undefined || !canDrawText(font, text)) {
     return null;
   }
   const minLineHeight = DEFAULT_FONT_SIZE * MIN_LINE_HEIGHT_RATIO;
@@ -39,11 +41,18 @@ export function FaceText({
   color,
   lineCount = 1,
   isCentered = false,
+  ellipsizeMode,
 }: FaceTextProps) {
+  const { i18n } = useTranslation();
   const { usesSystemFont } = useTheme();
   const { face, geometry, palette, isFontLoaded } = useHalf();
   const scale = geometry.scale * SIZE_FACTORS[variant];
-  const faceFontStyle = isFontLoaded ? getFaceFontStyle(face.labelStyle, children, scale) : null;
+  // Unlike `textTransform`, this follows the app's language: Turkish `i` becomes `İ`.
+  const text =
+    face.labelStyle.isUppercase && !isCaseSensitive(children)
+      ? children.toLocaleUpperCase(i18n.language)
+      : children;
+  const faceFontStyle = isFontLoaded ? getFaceFontStyle(face.labelStyle, text, scale) : null;
   const uiFontStyle = {
     ...getTextStyle(variant === 'name' ? 'bodyStrong' : 'bodyMedium', usesSystemFont),
     fontSize: DEFAULT_FONT_SIZE * scale,
@@ -53,21 +62,20 @@ export function FaceText({
     <Text
       allowFontScaling={false}
       numberOfLines={lineCount}
+      ellipsizeMode={ellipsizeMode}
       style={[
         styles.text,
         isCentered && styles.centered,
-        face.labelStyle.isUppercase && !isCaseSensitive(children) && styles.uppercase,
         faceFontStyle ?? uiFontStyle,
         { color: color ?? palette.label },
       ]}
     >
-      {children}
+      {text}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
   text: { maxWidth: '100%', flexShrink: 1, includeFontPadding: false },
-  uppercase: { textTransform: 'uppercase' },
   centered: { textAlign: 'center' },
 });

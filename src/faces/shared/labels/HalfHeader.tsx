@@ -7,6 +7,8 @@ import { FaceText } from './FaceText';
 import { isNarrowRegion, LabelGroup, LabelLine, LabelRegion } from './LabelLayout';
 import { PlayerLabel } from './PlayerLabel';
 
+const SEPARATOR = '·';
+
 /** The name and the move number as one phrase. Only the name is truncated. */
 export function InlineHeader({ side, name, moveText }: HeaderProps) {
   return (
@@ -14,9 +16,11 @@ export function InlineHeader({ side, name, moveText }: HeaderProps) {
       <LabelLine>
         <PlayerLabel side={side} name={name} />
         {moveText !== undefined && (
-          <View>
-            <FaceText>{`· ${moveText}`}</FaceText>
-          </View>
+          // The separator is its own label, so that right-to-left text does not move it to the end.
+          <LabelLine>
+            <FaceText>{SEPARATOR}</FaceText>
+            <FaceText>{moveText}</FaceText>
+          </LabelLine>
         )}
       </LabelLine>
     </LabelGroup>
