@@ -79,7 +79,6 @@ const styles = StyleSheet.create({
   },
   editableName: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 80,
     flexDirection: 'row',
     alignItems: 'center',

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   actions: {
     minHeight: MIN_TOUCH_SIZE,
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

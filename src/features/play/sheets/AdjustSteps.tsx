@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ADJUSTMENT_STEPS_MS } from '../../../domain/clock/adjustedTime';
 import { AppText } from '../../../ui/primitives/AppText';
@@ -9,6 +9,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/tokens';
 
 /** Steps that do not fit on one line wrap into two equal lines. */
 const STEP_GROUPS = [ADJUSTMENT_STEPS_MS.slice(0, 3), ADJUSTMENT_STEPS_MS.slice(3)];
+/** The width that a group needs for each character of its longest label. */
+const GROUP_WIDTH_PER_CHARACTER = 28;
 
 interface AdjustStepsProps {
   formatStep: (stepMs: number) => string;
@@ -17,10 +19,14 @@ interface AdjustStepsProps {
 
 export function AdjustSteps({ formatStep, onStep }: AdjustStepsProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const labelLengths = ADJUSTMENT_STEPS_MS.map((stepMs) => formatStep(stepMs).length);
+  // Without a basis, Yoga gives the full width to a row whose children grow.
+  const flexBasis = Math.max(...labelLengths) * GROUP_WIDTH_PER_CHARACTER * fontScale;
   return (
     <LeftToRight style={styles.groups}>
       {STEP_GROUPS.map((stepsMs) => (
-        <View key={stepsMs[0]} style={styles.group}>
+        <View key={stepsMs[0]} style={[styles.group, { flexBasis }]}>
           {stepsMs.map((stepMs) => (
             <Touchable
               key={stepMs}
