@@ -1,15 +1,13 @@
 import * as z from 'zod';
 
-import { type BoardMove, replayMoves } from '../game/buildMoves';
 import { type BoardSummary, type GameRecord, summarizeBoard } from '../game/gameRecord';
 import { gameSchema } from '../game/gameSchema';
+import { playLegalMoves } from '../game/playLegalMoves';
 import { BackupError } from './backup';
 import { validateValue } from './validateValue';
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
-/** chess.js accepts this null move, which the rules do not allow. */
-const NULL_MOVE_SAN = '--';
 
 const positionSchema = z.string().regex(/^([1-8pnbrqkPNBRQK]{1,8}[/ ]){8}[wb] [\w -]+$/);
 const boardSummarySchema = z.object({
@@ -51,19 +49,6 @@ function computeChecksum(sanMoves: readonly string[], board: BoardSummary | null
   return (hash >>> 0).toString(16);
 }
 
-function replayLegalMoves(sanMoves: readonly string[], path: string): BoardMove[] {
-  let moves: BoardMove[];
-  try {
-    moves = replayMoves(sanMoves);
-  } catch (cause) {
-    throw new BackupError('invalid', { path, cause });
-  }
-  if (moves.some((move) => move.san === NULL_MOVE_SAN)) {
-    throw new BackupError('invalid', { path });
-  }
-  return moves;
-}
-
 export function serializeBackupGame({ game, board }: GameRecord): string {
   return JSON.stringify({ ...game, board, checksum: computeChecksum(game.sanMoves, board) });
 }
@@ -77,7 +62,10 @@ export function parseBackupGame(value: unknown, path: string): GameRecord {
   if (checksum === computeChecksum(game.sanMoves, board)) {
     return { game, board };
   }
-  const moves = replayLegalMoves(game.sanMoves, `${path}.sanMoves`);
+  const moves = playLegalMoves(game.sanMoves);
+  if (moves.length < game.sanMoves.length) {
+    throw new BackupError('invalid', { path: `${path}.sanMoves` });
+  }
   return {
     game: { ...game, sanMoves: moves.map((move) => move.san) },
     board: summarizeBoard(moves),

@@ -1,7 +1,9 @@
-import { Chess } from 'chess.js';
+import { Chess, type Color, DEFAULT_POSITION } from 'chess.js';
 
 import { getPressEvents } from '../clock/clockEvent';
+import { listPieces, type PlacedPiece } from './fen';
 import type { Game } from './game';
+import { getPlySide } from './side';
 
 export interface BoardMove {
   san: string;
@@ -18,12 +20,49 @@ export interface Move extends BoardMove {
   clockAfterMs: number | null;
 }
 
-/** Plays `sanMoves` from the initial position. Throws on an illegal move. */
-export function replayMoves(sanMoves: readonly string[]): BoardMove[] {
+/**
+ * `loadPgn` generates only the moves of the named piece, which makes it about three times faster
+ * than `move`. It reports the position at each comment, so every move gets an empty one.
+ */
+function listFensAfter(sanMoves: readonly string[]): string[] {
   const chess = new Chess();
-  return sanMoves.map((sanMove) => {
-    const { san, lan, after } = chess.move(sanMove);
-    return { san, uci: lan, fenAfter: after };
+  chess.loadPgn(sanMoves.map((san) => `${san} {}`).join(' '), { strict: true });
+  return chess.getComments().map(({ fen }) => fen);
+}
+
+/** Returns the one of `pieces` whose square is not in `otherPieces`. For castling, the king. */
+function findMovedPiece(pieces: PlacedPiece[], otherPieces: PlacedPiece[]): PlacedPiece {
+  const otherSquares = new Set(otherPieces.map(({ square }) => square));
+  const movedPieces = pieces.filter(({ square }) => !otherSquares.has(square));
+  const piece = movedPieces.find(({ type }) => type === 'k') ?? movedPieces[0];
+  if (piece === undefined) {
+    throw new RangeError('pieces must have a square that is not in otherPieces');
+  }
+  return piece;
+}
+
+function deriveUci(fenBefore: string, fenAfter: string, color: Color): string {
+  const piecesBefore = listPieces(fenBefore).filter((piece) => piece.color === color);
+  const piecesAfter = listPieces(fenAfter).filter((piece) => piece.color === color);
+  const origin = findMovedPiece(piecesBefore, piecesAfter);
+  const target = findMovedPiece(piecesAfter, piecesBefore);
+  return `${origin.square}${target.square}${target.type === origin.type ? '' : target.type}`;
+}
+
+/**
+ * Plays `sanMoves`, which must be spelled as chess.js writes them, from the initial position.
+ * Throws on an illegal move. Moves from a file go through `playLegalMoves` instead.
+ */
+export function replayMoves(sanMoves: readonly string[]): BoardMove[] {
+  const fens = listFensAfter(sanMoves);
+  return sanMoves.map((san, plyIndex) => {
+    const fenAfter = fens[plyIndex];
+    if (fenAfter === undefined) {
+      throw new RangeError(`sanMoves must hold ${sanMoves.length} moves, received ${fens.length}`);
+    }
+    const fenBefore = fens[plyIndex - 1] ?? DEFAULT_POSITION;
+    const color = getPlySide(plyIndex) === 'white' ? 'w' : 'b';
+    return { san, uci: deriveUci(fenBefore, fenAfter, color), fenAfter };
   });
 }
 
