@@ -1,8 +1,10 @@
+import { normalizeLine } from '../input/normalizeLine';
+
 export const MAX_PLAYER_NAME_LENGTH = 60;
 
 /** Returns `name` in its stored form. */
 export function normalizePlayerName(name: string): string {
-  return name.trim().normalize('NFC');
+  return normalizeLine(name).normalize('NFC');
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { Game } from '../game/game';
 import { getPlayerKey } from '../game/playerName';
 import { getLocalDate } from './tags/dateTags';
+import { readPlayerName } from './tags/readGameHeader';
 
 type IdentityHeader = Pick<Game, 'whiteName' | 'blackName' | 'startedAt' | 'importedTags'>;
 
@@ -12,10 +13,11 @@ export interface DuplicateIndex {
   hasHeader: (header: IdentityHeader) => boolean;
 }
 
+/** Names are compared as an import reads them, so a saved `?` equals an unnamed player. */
 function getHeaderKey({ whiteName, blackName, startedAt, importedTags }: IdentityHeader): string {
   return JSON.stringify([
-    getPlayerKey(whiteName),
-    getPlayerKey(blackName),
+    getPlayerKey(readPlayerName(whiteName)),
+    getPlayerKey(readPlayerName(blackName)),
     startedAt === null ? null : getLocalDate(startedAt),
     importedTags?.round ?? '',
   ]);

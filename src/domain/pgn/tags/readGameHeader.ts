@@ -1,5 +1,6 @@
 import type { Game, ImportedTags } from '../../game/game';
 import { MAX_PLAYER_NAME_LENGTH, normalizePlayerName } from '../../game/playerName';
+import { normalizeLine } from '../../input/normalizeLine';
 import type { PgnTags } from '../pgnGame';
 import { readStartedAt } from './dateTags';
 
@@ -12,19 +13,18 @@ export interface GameHeader extends Pick<Game, 'whiteName' | 'blackName' | 'star
 
 /** Returns the empty string for `?` and `-`, which stand for unknown and inapplicable. */
 function readText(value: string | undefined, maxLength: number): string {
-  // Cs removes half of a surrogate pair that the length limit has split.
-  const text = (value ?? '')
-    .trim()
-    .slice(0, maxLength)
-    .replace(/[\p{Cc}\p{Cs}]/gu, ' ')
-    .trim();
+  const text = normalizeLine((value ?? '').trim().slice(0, maxLength));
   return PLACEHOLDER.test(text) ? '' : text;
+}
+
+export function readPlayerName(value: string | undefined): string {
+  return normalizePlayerName(readText(value, MAX_PLAYER_NAME_LENGTH));
 }
 
 export function readGameHeader(tags: PgnTags): GameHeader {
   return {
-    whiteName: normalizePlayerName(readText(tags.White, MAX_PLAYER_NAME_LENGTH)),
-    blackName: normalizePlayerName(readText(tags.Black, MAX_PLAYER_NAME_LENGTH)),
+    whiteName: readPlayerName(tags.White),
+    blackName: readPlayerName(tags.Black),
     startedAt: readStartedAt(tags),
     importedTags: {
       event: readText(tags.Event, MAX_TAG_LENGTH),
