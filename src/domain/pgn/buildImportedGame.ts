@@ -3,12 +3,14 @@ import type { TimeControl } from '../time-control/timeControl';
 import { buildImportedEvents } from './clocks/buildImportedEvents';
 import { cleanTimes } from './clocks/cleanTimes';
 import { splitTimesBySide } from './clocks/moveTimes';
+import { restorePlayedEvents } from './clocks/restorePlayedEvents';
 import { findOnlyFit } from './control/fitsControl';
 import { matchTournamentStart } from './control/matchTournamentStart';
 import { readExportedControl } from './control/readTaggedControl';
 import type { GameReference } from './importIssue';
 import type { PgnGame } from './pgnGame';
 import type { LegalPrefix } from './replayLegalPrefix';
+import { readFinalTurn } from './tags/finalTurnTag';
 import { readFlaggedSide, readOutcome } from './tags/readOutcome';
 
 /** A game that the preview counts as new. */
@@ -49,8 +51,16 @@ export function buildImportedGame(
   { id, legalPrefix, fallbackControl }: ImportedGameOptions,
 ): Game {
   const { sanMoves, boardOutcome } = legalPrefix;
-  const outcome = readOutcome(candidate.pgnGame, boardOutcome);
+  const { pgnGame } = candidate;
+  const outcome = readOutcome(pgnGame, boardOutcome);
   const { times, control } = resolveTiming(candidate, sanMoves.length, fallbackControl);
+  const finalTurn = readFinalTurn(pgnGame.tags);
+  // Another program may have kept the tags and removed the readings.
+  const hasReadings = pgnGame.clocksMs.some((clockMs) => clockMs !== null);
+  const events =
+    finalTurn && control && hasReadings
+      ? restorePlayedEvents(times, control, finalTurn)
+      : buildImportedEvents(times, control, readFlaggedSide(pgnGame, outcome));
   return {
     id,
     ...candidate.header,
@@ -58,7 +68,7 @@ export function buildImportedGame(
     endedAt: null,
     controlSnapshot: control,
     sanMoves,
-    events: buildImportedEvents(times, control, readFlaggedSide(candidate.pgnGame, outcome)),
+    events,
     note: '',
   };
 }

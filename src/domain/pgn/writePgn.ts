@@ -1,11 +1,13 @@
 import { getPressEvents, type PressEvent } from '../clock/clockEvent';
 import type { Game } from '../game/game';
 import { getMoveNumber, getPlySide } from '../game/side';
+import { normalizeLine } from '../input/normalizeLine';
 import { formatCommandTime } from './commandTime';
 import type { PgnTags } from './pgnGame';
 import { buildControlTags } from './tags/buildControlTags';
 import { buildTerminationTags } from './tags/buildTerminationTags';
 import { buildUtcTags, formatDateTag } from './tags/dateTags';
+import { buildFinalTurnTag } from './tags/finalTurnTag';
 
 const MAX_LINE_LENGTH = 79;
 const ANONYMOUS_FIELDS = { whiteName: '', blackName: '', startedAt: null, importedTags: null };
@@ -28,11 +30,12 @@ function buildTags(game: Game): PgnTags {
     ...buildUtcTags(game.startedAt),
     ...buildControlTags(game.controlSnapshot),
     ...buildTerminationTags(game),
+    ...buildFinalTurnTag(game),
   };
 }
 
 function formatTag([name, value]: [string, string]): string {
-  const escapedValue = value.replace(/[\\"]/g, '\\$&').replace(/\p{Cc}/gu, ' ');
+  const escapedValue = normalizeLine(value).replace(/[\\"]/g, '\\$&');
   return `[${name} "${escapedValue}"]`;
 }
 
