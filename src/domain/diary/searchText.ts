@@ -17,11 +17,13 @@ export function getSearchWords(searchText: string): string[] {
     .filter((word) => word !== '');
 }
 
-/** Returns the folded texts by which a search finds a game: each name, and the opening. */
+/** Returns the folded texts by which a search finds a game: both names, and the opening. */
 export function getSearchTerms({ game, board }: GameRecord): string[] {
   const opening = board?.opening;
   const openingText = opening ? `${opening.eco} ${opening.family} ${opening.variation}` : '';
-  return [game.whiteName, game.blackName, openingText].map(foldText).filter((term) => term !== '');
+  // Sorting gives two players one term, whoever has White.
+  const namesText = [game.whiteName, game.blackName].sort().join(' ');
+  return [namesText, openingText].map(foldText).filter((term) => term !== '');
 }
 
 export function matchesSearch(text: string, searchWords: readonly string[]): boolean {

@@ -39,3 +39,14 @@ it('keeps the text after a NUL in a note', async () => {
 
   expect(game.note).toBe('before\uFFFDafter');
 });
+
+it('finds a game by the names of both players', async () => {
+  const database = await openArchiveWithName('Priya');
+
+  const gameIds = await listDiaryGameIds(database, {
+    ...EMPTY_DIARY_FILTER,
+    searchText: 'pri ben',
+  });
+
+  expect(gameIds).toEqual(['match']);
+});
