@@ -16,3 +16,32 @@ it.each(['utf8', 'latin1'])('decodes %s that starts after 100 KB of ASCII', (enc
 
   expect(decodePgn(bytes).slice(-TEXT.length)).toBe(TEXT);
 });
+
+it('decodes UTF-16 without a byte order mark', () => {
+  expect(decodePgn(Buffer.from(TEXT, 'utf16le'))).toBe(TEXT);
+});
+
+it('decodes plain ASCII', () => {
+  expect(decodePgn(Buffer.from(buildPgnText()))).toBe(buildPgnText());
+});
+
+it('decodes UTF-8 at the end of one long line', () => {
+  const text = (buildPgnRounds(1_000) + TEXT).replaceAll('\n', ' ');
+
+  expect(decodePgn(Buffer.from(text))).toBe(text);
+});
+
+function encodeSingleByteText(text, encoding) {
+  const allBytes = Uint8Array.from({ length: 256 }, (_, byte) => byte);
+  const characters = new TextDecoder(encoding).decode(allBytes);
+  return Uint8Array.from(text, (character) => characters.indexOf(character));
+}
+
+it.each([
+  ['windows-1251', 'Иванов, Сергей', 'Петров, Алексей'],
+  ['windows-1250', 'Wiśniewski, Łukasz', 'Zieliński, Rafał'],
+])('decodes %s in which only the names are not ASCII', (encoding, White, Black) => {
+  const text = buildPgnText(undefined, { White, Black }) + buildPgnRounds(10);
+
+  expect(decodePgn(encodeSingleByteText(text, encoding))).toBe(text);
+});
