@@ -9,6 +9,14 @@ const MIGRATIONS: readonly string[] = [
   [GAME_TABLES, COACHING_TABLES, TIME_CONTROL_TABLE, DRAFT_TABLE].join('\n'),
 ];
 
+/** With the default cache and temporary store, a large import spills index pages to disk. */
+const CONNECTION_PRAGMAS = `
+PRAGMA journal_mode = WAL;
+PRAGMA foreign_keys = ON;
+PRAGMA cache_size = -32000;
+PRAGMA temp_store = MEMORY;
+`;
+
 export class NewerDatabaseError extends Error {
   constructor(version: number, supportedVersion: number) {
     super(`user_version must be at most ${supportedVersion}, received ${version}`);
@@ -23,7 +31,7 @@ export async function migrateDatabase(database: Database, migrations = MIGRATION
   if (version > migrations.length) {
     throw new NewerDatabaseError(version, migrations.length);
   }
-  await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await database.executeScript(CONNECTION_PRAGMAS);
   for (const [offset, script] of migrations.slice(version).entries()) {
     await database.runTransaction(async (transaction) => {
       await transaction.executeScript(script);
