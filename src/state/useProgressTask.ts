@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { ReportProgress } from '../domain/backup/backup';
 import { createYieldPoint } from './createYieldPoint';
 import { useServices } from './useAppRuntime';
+import { useKeepAwake } from './useKeepAwake';
 
 class TaskCanceledError extends Error {}
 
@@ -13,6 +14,8 @@ export function useProgressTask() {
   const [progress, setProgress] = useState<number | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
+  // The system suspends the app when the screen locks.
+  useKeepAwake(progress !== null);
 
   /** Resolves to null when the task is canceled, and when another task is running. */
   async function runTask<Result>(
