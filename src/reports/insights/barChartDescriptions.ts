@@ -1,5 +1,5 @@
 import { formatDuration } from '../../domain/clock/duration';
-import { type Average, countMissingGames } from '../../domain/coaching/comparison';
+import type { Average } from '../../domain/coaching/comparison';
 import { getSegmentMoves } from '../../domain/coaching/moveSegments';
 import { countGamesUntilSuggestion } from '../../domain/coaching/suggestBudget';
 import { getMove40Trend, type TimeCoach } from '../../domain/coaching/timeCoach';
@@ -43,8 +43,8 @@ function describeMove40Trend({ t, formatters }: TextContext, coach: TimeCoach): 
   const recentCount = coach.recent.move40RemainingMs?.gameCount ?? 0;
   const trend = getMove40Trend(coach);
   if (trend === null) {
-    const count = countMissingGames(previousCount, recentCount);
-    return { title: t('insights.move40'), detail: t('insights.trendNeedsGames', { count }) };
+    const detail = t('insights.trendProgress', { previousCount, recentCount });
+    return { title: t('insights.move40'), detail };
   }
   return {
     title: t(`insights.move40Trend.${trend.direction}`, {

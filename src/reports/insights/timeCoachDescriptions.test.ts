@@ -34,12 +34,22 @@ describe('time-trouble headline', () => {
     { previous: [2, 5], recent: [3, 8], expected: 'Time trouble is steady at 4 games in 10.' },
     { previous: [0, 5], recent: [1, 25], expected: 'More time trouble: 1 game in 10, up from 0.' },
     { previous: [0, 5], recent: [0, 5], expected: 'No time trouble at all. Keep this pace.' },
-    { previous: [0, 4], recent: [0, 9], expected: '1 more game to see a trend.' },
+    { previous: [1, 4], recent: [2, 6], expected: 'Time trouble so far: 30% of games' },
+    { previous: [0, 0], recent: [1, 5], expected: 'Time trouble so far: 20% of games' },
+    { previous: [0, 1], recent: [0, 3], expected: '6 more games to see a trend.' },
     { previous: [0, 0], recent: [0, 1], expected: '9 more games to see a trend.' },
   ])('reads "$expected"', async ({ previous, recent, expected }) => {
     const games = [...buildHalf(PREVIOUS_DATE, previous), ...buildHalf(RECENT_DATE, recent)];
 
     expect(describeTimeTrouble(context, await loadTimeCoach(games)).title).toBe(expected);
+  });
+
+  it('states how many games each half of an incomplete trend has', async () => {
+    const games = [...buildHalf(PREVIOUS_DATE, [0, 4]), ...buildHalf(RECENT_DATE, [0, 9])];
+
+    expect(describeTimeTrouble(context, await loadTimeCoach(games)).detail).toBe(
+      '13 games · A trend needs 5 games in each half of the chart. So far: 4 and 9.',
+    );
   });
 
   it('dates a trend of old games', async () => {

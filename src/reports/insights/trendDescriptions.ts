@@ -1,4 +1,4 @@
-import { countMissingGames } from '../../domain/coaching/comparison';
+import { countMissingGames, MIN_COMPARED_GAME_COUNT } from '../../domain/coaching/comparison';
 import type { DateRange } from '../../domain/coaching/dateRanges';
 import type { SideFilter } from '../../domain/coaching/sideFilter';
 import { getTimeTroubleTrend, type TimeCoach } from '../../domain/coaching/timeCoach';
@@ -28,23 +28,54 @@ export function selectBucketGames(
   return { title, filter: { playerKey, category, startMs, endMs, requirement } };
 }
 
-/** States the time-trouble trend, or how many more games it needs. */
-export function describeTimeTrouble({ t, formatters }: TextContext, coach: TimeCoach): Headline {
-  const { previous, recent, pastEndMs } = coach;
-  const trend = getTimeTroubleTrend(coach);
-  const detail = formatters.joinDetails([
-    trend === null ? null : t(`insights.comparison.${coach.interval}`),
-    t('chess.gameCount', { count: previous.gameCount + recent.gameCount }),
+function listScopeNotes({ t, formatters }: TextContext, { playerKey, pastEndMs }: TimeCoach) {
+  return [
     pastEndMs === null
       ? null
       : t('insights.upTo', { date: formatters.formatDate(pastEndMs, 'fullDate') }),
-    coach.playerKey === null ? t('insights.bothPlayers') : null,
-    trend === null ? t('insights.trendRule') : null,
-  ]);
+    playerKey === null ? t('insights.bothPlayers') : null,
+  ];
+}
+
+/**
+ * New games cannot fill the earlier half of the chart. So the title asks for more games only until
+ * there are enough to state the overall share.
+ */
+function describeMissingTrend(context: TextContext, coach: TimeCoach): Headline {
+  const { t, formatters } = context;
+  const { overall, previous, recent } = coach;
+  const share = overall.timeTroubleShare;
+  return {
+    title:
+      share !== null && share.gameCount >= MIN_COMPARED_GAME_COUNT
+        ? t('insights.timeTrouble.overall', { percent: formatters.formatPercent(share.value) })
+        : t('insights.trendNeedsGames', {
+            count: countMissingGames(previous.gameCount, recent.gameCount),
+          }),
+    detail: formatters.joinDetails([
+      t('chess.gameCount', { count: overall.gameCount }),
+      ...listScopeNotes(context, coach),
+      t('insights.trendProgress', {
+        previousCount: previous.gameCount,
+        recentCount: recent.gameCount,
+      }),
+    ]),
+  };
+}
+
+/** States the time-trouble trend, or which games it lacks. */
+export function describeTimeTrouble(context: TextContext, coach: TimeCoach): Headline {
+  const { t, formatters } = context;
+  const { previous, recent } = coach;
+  const trend = getTimeTroubleTrend(coach);
   if (trend === null) {
-    const count = countMissingGames(previous.gameCount, recent.gameCount);
-    return { title: t('insights.trendNeedsGames', { count }), detail };
+    return describeMissingTrend(context, coach);
   }
+  const detail = formatters.joinDetails([
+    t(`insights.comparison.${coach.interval}`),
+    t('chess.gameCount', { count: previous.gameCount + recent.gameCount }),
+    ...listScopeNotes(context, coach),
+  ]);
   if (trend.direction === 'steady' && trend.recentValue === 0) {
     return { title: t('insights.timeTrouble.none'), detail };
   }
