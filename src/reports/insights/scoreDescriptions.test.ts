@@ -1,5 +1,5 @@
 import { buildLocalization } from '../../../test/builders/buildLocalization';
-import { describeOpponent, describeOpponents } from './scoreDescriptions';
+import { describeOpening, describeOpponent, describeOpponents } from './scoreDescriptions';
 
 const context = buildLocalization();
 
@@ -40,4 +40,19 @@ it('names nobody when the scores are equal', () => {
 
 it('writes the match score with half points', () => {
   expect(describeOpponent(context, buildRecord('Ben', 2, 1, 4), 'ana').score).toBe('2½ – 4½');
+});
+
+it.each([
+  { timedGameCount: 8, openingThinkMs: 48_000, expected: '8 games · 0:48 spent by move 10' },
+  {
+    timedGameCount: 3,
+    openingThinkMs: 48_000,
+    expected: '8 games · 0:48 spent by move 10 · Average of 3 games',
+  },
+  { timedGameCount: 0, openingThinkMs: null, expected: '8 games' },
+])('counts all 8 games of an opening when $timedGameCount have times', ({ expected, ...times }) => {
+  const results = { winCount: 5, drawCount: 1, lossCount: 2 };
+  const record = { family: 'French Defense', variation: null, ...results, ...times };
+
+  expect(describeOpening(context, record, {}).detail).toBe(expected);
 });

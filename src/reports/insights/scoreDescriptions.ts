@@ -71,14 +71,18 @@ export function describeOpponent(
   });
 }
 
-/** Returns `0:48 spent by move 10 · 24 games`, counting the games that have that time. */
-function describeOpeningTime({ t, formatters }: TextContext, record: OpeningRecord): string {
-  if (record.openingThinkMs === null) {
-    return t('chess.gameCount', { count: countRecordGames(record) });
+/** Returns `24 games · 0:48 spent by move 10`, and the time's own game count where it is lower. */
+function describeOpeningGames({ t, formatters }: TextContext, record: OpeningRecord): string {
+  const { openingThinkMs, timedGameCount } = record;
+  const gameCount = countRecordGames(record);
+  const gameCountLabel = t('chess.gameCount', { count: gameCount });
+  if (openingThinkMs === null) {
+    return gameCountLabel;
   }
   return formatters.joinDetails([
-    t('insights.openingTime', { time: formatDuration(record.openingThinkMs) }),
-    t('chess.gameCount', { count: record.timedGameCount }),
+    gameCountLabel,
+    t('insights.openingTime', { time: formatDuration(openingThinkMs) }),
+    timedGameCount < gameCount ? t('insights.average', { count: timedGameCount }) : null,
   ]);
 }
 
@@ -92,7 +96,7 @@ export function describeOpening(
   return describeRecord(context, record, {
     title: variation === '' ? context.t('insights.unnamedVariation') : (variation ?? family),
     score: context.formatters.formatPercent(getScoreRatio(record)),
-    detail: describeOpeningTime(context, record),
+    detail: describeOpeningGames(context, record),
     selection: {
       title: context.formatters.joinDetails([family, variation]),
       filter: {
