@@ -4,7 +4,7 @@ import { type Budget, type BudgetLimit, budgetSchema } from './budget';
 /** The text of the editor's fields, as typed. */
 export type BudgetInput = Record<keyof BudgetLimit, string>;
 
-type BudgetInputError = 'outOfRange' | 'duplicateMove';
+export type BudgetInputError = 'outOfRange' | 'duplicateMove';
 
 interface ParsedBudgetInput {
   /** Null when there is an error. */

@@ -6,6 +6,7 @@ import {
   MAX_BUDGET_MOVE,
   MAX_BUDGET_PCT,
 } from '../../domain/coaching/budget';
+import type { BudgetInputError } from '../../domain/coaching/budgetInput';
 import { describeBudget, describeReserve } from '../../reports/coachingDescriptions';
 import { useTextContext } from '../../ui/charts/useGameText';
 import { AppText } from '../../ui/primitives/AppText';
@@ -16,8 +17,8 @@ import { SPACING } from '../../ui/theme/tokens';
 import { useBudgetForm } from './useBudgetForm';
 
 const FIELDS = [
-  { name: 'maxPctOfBase', labelKey: 'budgets.percentField', maximum: MAX_BUDGET_PCT },
-  { name: 'byMove', labelKey: 'budgets.moveField', maximum: MAX_BUDGET_MOVE },
+  { name: 'maxPctOfBase', labelKey: 'budgets.percentField', max: MAX_BUDGET_PCT },
+  { name: 'byMove', labelKey: 'budgets.moveField', max: MAX_BUDGET_MOVE },
 ] as const;
 
 interface BudgetEditorSheetProps {
@@ -36,6 +37,13 @@ export function BudgetEditorSheet({ budget, overview, onClose }: BudgetEditorShe
     budgets,
     onClose,
   );
+
+  function describeError(error: BudgetInputError, max: number) {
+    return error === 'outOfRange'
+      ? t('common.numberRange', { min: 1, max })
+      : t('budgets.errors.duplicateMove');
+  }
+
   return (
     <FormSheet
       {...status}
@@ -56,11 +64,9 @@ export function BudgetEditorSheet({ budget, overview, onClose }: BudgetEditorShe
           ))}
         </View>
         <View style={styles.row}>
-          {FIELDS.map(({ name, maximum }) => (
+          {FIELDS.map(({ name, max }) => (
             <View key={name} style={styles.error}>
-              <FieldError
-                message={errors[name] && t(`budgets.errors.${errors[name]}`, { maximum })}
-              />
+              <FieldError message={errors[name] && describeError(errors[name], max)} />
             </View>
           ))}
         </View>
