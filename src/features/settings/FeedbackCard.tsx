@@ -28,7 +28,7 @@ export function FeedbackCard() {
           title={t('settings.voice')}
           icon={Speech}
           value={t('common.pro')}
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       )}
     </ListCard>

@@ -22,7 +22,7 @@ export function LinksCard() {
         title={t('settings.budgets')}
         icon={Target}
         value={isPro ? undefined : t('common.pro')}
-        onPress={() => router.push(isPro ? '/budgets' : '/paywall')}
+        onPress={() => router.navigate(isPro ? '/budgets' : '/paywall')}
       />
       <ListRow
         title={t('settings.backup')}
@@ -30,9 +30,9 @@ export function LinksCard() {
         value={
           lastBackupAt === null ? t('settings.neverBackedUp') : formatDay(Date.parse(lastBackupAt))
         }
-        onPress={() => router.push('/backup')}
+        onPress={() => router.navigate('/backup')}
       />
-      <ListRow title={t('settings.about')} icon={Info} onPress={() => router.push('/about')} />
+      <ListRow title={t('settings.about')} icon={Info} onPress={() => router.navigate('/about')} />
     </ListCard>
   );
 }

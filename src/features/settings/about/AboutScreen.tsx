@@ -35,11 +35,15 @@ export function AboutScreen() {
         </AppText>
       </View>
       <ListCard>
-        <ListRow title={t('legal.terms')} icon={FileText} onPress={() => router.push('/terms')} />
+        <ListRow
+          title={t('legal.terms')}
+          icon={FileText}
+          onPress={() => router.navigate('/terms')}
+        />
         <ListRow
           title={t('legal.privacy')}
           icon={ShieldCheck}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       </ListCard>
       <AppText role="heading" variant="title">
