@@ -38,7 +38,7 @@ test('paywall states', async ({ page }) => {
 
   await tapButton(page, 'Restore purchases');
   await expect(page.getByText('Nothing to restore')).toBeVisible();
-  await captureState(page, 'paywall-nothing-to-restore');
+  await captureScreen(page, 'paywall-nothing-to-restore');
 
   await callDevControl(page, 'setStoreMode', 'deferring');
   await tapButton(page, 'Unlock Pro for $24.99');
@@ -59,7 +59,7 @@ test('paywall states', async ({ page }) => {
     { productId: 'pro_yearly', purchaseState: 'purchased', expiryTime: null },
   ]);
   await expect(page.getByText('You have Pro')).toBeVisible();
-  await captureState(page, 'paywall-success');
+  await captureScreen(page, 'paywall-success');
 
   await tapButton(page, 'Done');
   await callDevControl(page, 'openRoute', '/settings');

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PLAN_BY_PRODUCT_ID, type ProductId } from '../../domain/entitlement/purchase';
 import { AppText } from '../../ui/primitives/AppText';
@@ -9,6 +9,9 @@ import { Icon } from '../../ui/primitives/Icon';
 import { Touchable } from '../../ui/primitives/Touchable';
 import { useTheme } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
+
+/** With less width for the plan, the price moves to its own line. */
+const MIN_PLAN_WIDTH = 104;
 
 interface OfferRowProps {
   productId: ProductId;
@@ -28,6 +31,7 @@ export function OfferRow({
 }: OfferRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const plan = PLAN_BY_PRODUCT_ID[productId];
   return (
     <Touchable
@@ -47,7 +51,7 @@ export function OfferRow({
         color={isSelected ? 'accent' : 'textMuted'}
       />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_PLAN_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong">{t(`paywall.plan.${plan}`)}</AppText>
           <AppText variant="caption" color="textMuted">
             {t(`paywall.renewal.${plan}`)}
@@ -78,9 +82,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  texts: { flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   priceSkeleton: { width: 56, height: 16, borderRadius: RADIUS.badge },
 });

@@ -10,10 +10,11 @@ import { BenefitList } from './BenefitList';
 import { FacePreviewStack } from './FacePreviewStack';
 import { OfferList } from './OfferList';
 import { PaywallFooter } from './PaywallFooter';
+import { PaywallNotice } from './PaywallNotice';
 import { usePaywall } from './usePaywall';
 
-/** In a shorter window, the face previews would push every price out of view. */
-const MIN_HEIGHT_FOR_PREVIEWS = 700;
+/** Below this window height divided by the font scale, the previews would hide a price. */
+const MIN_HEIGHT_FOR_PREVIEWS = 760;
 
 /** Below this window height divided by the font scale, the footer scrolls with the content. */
 const MIN_HEIGHT_FOR_FIXED_FOOTER = 600;
@@ -22,7 +23,8 @@ export function OffersView({ faceId }: { faceId?: string }) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const paywall = usePaywall();
-  const isCompact = height < MIN_HEIGHT_FOR_PREVIEWS;
+  const { notice } = paywall;
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_PREVIEWS;
   const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
   return (
     <Screen
@@ -39,12 +41,13 @@ export function OffersView({ faceId }: { faceId?: string }) {
       }
       footer={isFooterFixed && <PaywallFooter paywall={paywall} />}
     >
+      {notice?.requestType === 'restore' && <PaywallNotice outcome={notice.outcome} />}
       <View style={styles.content}>
-        {!isCompact && <FacePreviewStack faceId={faceId} />}
+        {!isCompact && notice === null && <FacePreviewStack faceId={faceId} />}
         <AppText role="heading" variant={isCompact ? 'title' : 'headline'} align="center">
           {t('paywall.title')}
         </AppText>
-        {paywall.notice === undefined && <BenefitList />}
+        <BenefitList />
         <OfferList paywall={paywall} />
       </View>
       {!isFooterFixed && <PaywallFooter paywall={paywall} />}

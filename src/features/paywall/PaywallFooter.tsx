@@ -6,17 +6,11 @@ import { PLAN_BY_PRODUCT_ID } from '../../domain/entitlement/purchase';
 import { isolateText } from '../../i18n/bidi';
 import { AppText } from '../../ui/primitives/AppText';
 import { Button } from '../../ui/primitives/Button';
-import { Notice } from '../../ui/primitives/Notice';
 import { Touchable } from '../../ui/primitives/Touchable';
 import { useTheme } from '../../ui/theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/tokens';
+import { PaywallNotice } from './PaywallNotice';
 import type { Paywall } from './usePaywall';
-
-const NOTICE_TONES = {
-  pending: 'warning',
-  nothingToRestore: 'info',
-  unavailable: 'error',
-} as const;
 
 function PrimaryButton({ paywall }: { paywall: Paywall }) {
   const { t } = useTranslation();
@@ -66,13 +60,7 @@ export function PaywallFooter({ paywall }: { paywall: Paywall }) {
   const isSubscription = selectedOffer !== undefined && selectedOffer.productId !== 'pro_lifetime';
   return (
     <>
-      {notice && (
-        <Notice
-          tone={NOTICE_TONES[notice]}
-          title={t(`paywall.${notice}Title`)}
-          message={t(`paywall.${notice}Message`)}
-        />
-      )}
+      {notice?.requestType === 'purchase' && <PaywallNotice outcome={notice.outcome} />}
       <PrimaryButton paywall={paywall} />
       <View>
         <AppText variant="caption" color="textMuted" align="center">

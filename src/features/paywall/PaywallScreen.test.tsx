@@ -184,6 +184,23 @@ describe('restore', () => {
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
 
+  it('reports an unavailable store', async () => {
+    const { services } = await openPaywall();
+    services.billing.setMode('failing');
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Store unavailable/);
+  });
+
+  it('keeps the benefits on screen with its notice', async () => {
+    await openPaywall();
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText('Nine more clock faces')).toBeOnTheScreen();
+  });
+
   it('selects the requested face', async () => {
     const app = await openPaywall('approving', '/paywall?faceId=zen');
     jest.spyOn(app.services.billing, 'queryPurchases').mockResolvedValue([LIFETIME_PURCHASE]);
