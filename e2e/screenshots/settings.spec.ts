@@ -17,7 +17,7 @@ test('Settings', async ({ page }) => {
     ['Language', 'language-list'],
   ]) {
     await tapButton(page, rowName);
-    await captureState(page, `settings-${stateName}`);
+    await captureScreen(page, `settings-${stateName}`);
     await page.keyboard.press('Escape');
   }
 

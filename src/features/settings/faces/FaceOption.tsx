@@ -53,6 +53,7 @@ export function FaceOption({ face, width, previewRemainingMs }: FaceOptionProps)
         <AppText
           variant={isSelected ? 'captionStrong' : 'caption'}
           color={isSelected ? 'accent' : 'textMuted'}
+          maxFontSizeMultiplier={1.4}
         >
           {face.name}
         </AppText>
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
   option: { alignItems: 'center', gap: SPACING.xs },
   ring: { borderWidth: RING_WIDTH, padding: RING_GAP },
   outline: { borderWidth: OUTLINE_WIDTH },
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2 },
 });

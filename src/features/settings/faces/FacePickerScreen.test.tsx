@@ -79,6 +79,14 @@ describe('the strip in Settings', () => {
     expect(getOption('Daylight')).toBeChecked();
   });
 
+  it('names the active face, which may be scrolled out of view', async () => {
+    await renderApp({ initialUrl: '/settings', isPro: true, settings: { faceId: 'hero' } });
+
+    expect(screen.getByRole('button', { name: 'Clock face' })).toHaveAccessibilityValue({
+      text: 'Hero · All 12',
+    });
+  });
+
   it('opens the picker', async () => {
     const app = await renderApp({ initialUrl: '/settings' });
 
