@@ -41,8 +41,11 @@ export function buildInsightsReport(
       ? timeCoachSections
       : buildSection(t('insights.tabs.timeCoach'), []),
     buildSection(t('budgets.title'), buildBudgetCards(context, snapshot)),
-    buildSection(t('insights.tabs.headToHead'), buildOpponentCards(context, snapshot)),
-    buildSection(t('insights.tabs.openings'), buildOpeningCards(context, snapshot)),
+    // Scores belong to one player, so a report about Everyone has none.
+    snapshot.playerKey !== null && [
+      buildSection(t('insights.tabs.headToHead'), buildOpponentCards(context, snapshot)),
+      buildSection(t('insights.tabs.openings'), buildOpeningCards(context, snapshot)),
+    ],
     buildSection(t('insights.tabs.calendar'), buildMonthCards(context, snapshot)),
   ];
   const body = html`<header>

@@ -6,9 +6,16 @@ import { type CalendarMonth, DAYS_PER_WEEK } from '../../domain/coaching/calenda
 import type { TextContext } from '../reportContext';
 import type { Headline } from './insightContent';
 
+/** Many languages write a month in lower case, which a title capitalizes. */
+export function formatMonthTitle({ formatters }: TextContext, epochMs: number): string {
+  const text = formatters.formatDate(epochMs, 'monthAndYear');
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Returns `December 2026` with `47 games · 15 days · 11 h 20 min at the board`. */
-export function describeMonth({ t, formatters }: TextContext, month: CalendarMonth): Headline {
-  const title = formatters.formatDate(month.startMs, 'monthAndYear');
+export function describeMonth(context: TextContext, month: CalendarMonth): Headline {
+  const { t, formatters } = context;
+  const title = formatMonthTitle(context, month.startMs);
   const playedDays = month.days.filter(({ gameCount }) => gameCount > 0);
   if (playedDays.length === 0) {
     return { title, detail: t('insights.emptyMonth') };

@@ -4,6 +4,7 @@ import type { SideFilter } from '../../domain/coaching/sideFilter';
 import { getTimeTroubleTrend, type TimeCoach } from '../../domain/coaching/timeCoach';
 import { VERDICTS } from '../../domain/coaching/verdict';
 import type { TextContext } from '../reportContext';
+import { formatMonthTitle } from './calendarDescriptions';
 import type { GameSelection, Headline, VerdictColumn } from './insightContent';
 
 /** Returns `7 Dec` for a week and `Dec` for a month. */
@@ -16,15 +17,16 @@ export function describeBucket(
 }
 
 export function selectBucketGames(
-  { t, formatters }: TextContext,
+  context: TextContext,
   { playerKey, category, interval }: TimeCoach,
   { startMs, endMs }: DateRange,
   requirement: SideFilter['requirement'],
 ): GameSelection {
+  const { t, formatters } = context;
   const title =
     interval === 'week'
       ? t('insights.weekOf', { date: formatters.formatDate(startMs, 'fullDate') })
-      : formatters.formatDate(startMs, 'monthAndYear');
+      : formatMonthTitle(context, startMs);
   return { title, filter: { playerKey, category, startMs, endMs, requirement } };
 }
 

@@ -77,3 +77,13 @@ it('skips the months without games', async () => {
     Date.parse('2019-05-01T00:00+02:00'),
   ]);
 });
+
+it('keeps the latest 13 months, which a year of games spans', async () => {
+  const games = Array.from({ length: 14 }, (_, monthOffset) =>
+    buildPacedGame({ startedAt: new Date(2025, 11 + monthOffset, 8, 12).toISOString() }),
+  );
+
+  const { months } = await getInsightsSnapshot(await openSeededDatabase(games), TIME_COACH_OPTIONS);
+
+  expect(months.at(-1).startMs).toBe(Date.parse('2026-01-01T00:00+01:00'));
+});

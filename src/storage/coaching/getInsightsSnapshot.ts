@@ -7,7 +7,8 @@ import { countFilteredGames, findGameStartMs } from './filteredGames';
 import { getOpeningRecords, listOpponentRecords } from './scoreRepository';
 import { getTimeCoach, listCategoryCounts, type TimeCoachOptions } from './timeCoachRepository';
 
-const MAX_MONTH_COUNT = 12;
+/** A year of games spans 13 calendar months. */
+const MAX_MONTH_COUNT = 13;
 
 async function listLatestMonths(
   executor: SqlExecutor,
