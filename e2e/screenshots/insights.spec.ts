@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { buildGame, OPERA_GAME_SAN_MOVES } from '../../test/builders/buildGame';
+import { buildPacedGames, repeatValue } from '../../test/builders/buildPacedGame';
 import { callDevControl, openApp, tapButton } from '../support/app';
 import { captureScreen, captureState } from '../support/capture';
 import { downloadReport, openReport } from '../support/report';
@@ -46,11 +47,20 @@ test('free user, empty and one game', async ({ page }) => {
   });
   await callDevControl(page, 'seedData', { games: [game] });
   await captureTabs(page, 'one-game');
+
+  await callDevControl(page, 'seedData', {
+    games: buildPacedGames(5, { startedAt: game.startedAt, whiteTimesMs: repeatValue(40, 7_400) }),
+  });
+  await selectTab(page, 'Time Coach');
+  await captureScreen(page, 'insights-time-coach-first-week');
 });
 
 test('a year of games', async ({ page }) => {
   await openSampleInsights(page);
   await captureTabs(page, 'year', captureScreen);
+
+  await tapButton(page, 'Previous month');
+  await captureState(page, 'insights-calendar-full-month');
 });
 
 test('pickers, details and color-blind mode', async ({ page }) => {

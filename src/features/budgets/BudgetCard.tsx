@@ -38,22 +38,22 @@ export function BudgetCard({
     <View>
       <Card>
         <View style={styles.header}>
-          <View style={styles.texts}>
-            <AppText role="heading" variant="title">
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="title" style={styles.title}>
               {title}
             </AppText>
-            <AppText variant="caption" color="textMuted">
-              {describeReserve(t, history.budget, exampleControl)}
-            </AppText>
+            <View style={styles.menuButton}>
+              <IconButton
+                icon={Ellipsis}
+                variant="plain"
+                label={t('budgets.options', { budget: title })}
+                onPress={() => setIsMenuOpen(true)}
+              />
+            </View>
           </View>
-          <View style={styles.menuButton}>
-            <IconButton
-              icon={Ellipsis}
-              variant="plain"
-              label={t('budgets.options', { budget: title })}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          </View>
+          <AppText variant="caption" color="textMuted">
+            {describeReserve(t, history.budget, exampleControl)}
+          </AppText>
         </View>
         <BudgetHistoryStrip history={history} playerKey={playerKey} title={title} />
       </Card>
@@ -72,7 +72,8 @@ export function BudgetCard({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  texts: { flex: 1, gap: 2 },
+  header: { gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  title: { flex: 1 },
   menuButton: { margin: -SPACING.sm },
 });

@@ -1,10 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { parseSideFilter, type SideFilter } from '../../domain/coaching/sideFilter';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useFilteredGamesQuery } from '../../state/coaching/insightsQueries';
 import { useIsPro } from '../../state/entitlement/useEntitlement';
+import { usePlayersQuery } from '../../state/games/playerQueries';
 import { LockedInsights } from '../../ui/coaching/LockedInsights';
 import { GameList } from '../../ui/games/GameList';
 import { AppText } from '../../ui/primitives/AppText';
@@ -14,6 +17,7 @@ import { QueryContent } from '../../ui/screen/QueryContent';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { useGoBack } from '../../ui/screen/useGoBack';
+import { SCREEN_MARGIN } from '../../ui/theme/tokens';
 
 function NoGames() {
   const { t } = useTranslation();
@@ -25,8 +29,25 @@ function NoGames() {
   );
 }
 
-function FilteredGames({ filter }: { filter: SideFilter }) {
+/** Shows `Ana · As White · Blitz · 12 games`: the list has that player's points and verdicts. */
+function FilterSummary({ filter, gameCount }: { filter: SideFilter; gameCount: number }) {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
+  const { data: players } = usePlayersQuery();
+  const { playerKey, side, category } = filter;
+  return (
+    <AppText variant="caption" color="textMuted" align="center" style={styles.summary}>
+      {joinDetails([
+        players?.find(({ key }) => key === playerKey)?.name,
+        side && t(`insights.asSide.${side}`),
+        category && t(`chess.category.${category}`),
+        t('chess.gameCount', { count: gameCount }),
+      ])}
+    </AppText>
+  );
+}
+
+function FilteredGames({ filter }: { filter: SideFilter }) {
   const query = useFilteredGamesQuery(filter);
   if (query.data?.length === 0) {
     return <NoGames />;
@@ -38,11 +59,7 @@ function FilteredGames({ filter }: { filter: SideFilter }) {
           items={items}
           playerKey={filter.playerKey ?? null}
           isPro
-          header={
-            <AppText variant="caption" color="textMuted" align="center">
-              {t('chess.gameCount', { count: items.length })}
-            </AppText>
-          }
+          header={<FilterSummary filter={filter} gameCount={items.length} />}
         />
       )}
     </QueryContent>
@@ -67,3 +84,7 @@ export function InsightGamesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: SCREEN_MARGIN },
+});

@@ -155,6 +155,25 @@ describe('Openings', () => {
     expect(await findGameTitles()).toEqual(['Ana 1–0 Ben', 'Ana 1–0 Omar']);
   });
 
+  it('names the player and the color above the games', async () => {
+    await renderInsights(games);
+    await selectTab('Openings');
+
+    await pressButton(/^Sicilian Defense/);
+
+    expect(await screen.findByText('Ana · As White · 2 games')).toBeOnTheScreen();
+  });
+
+  it('clears a category that has no games', async () => {
+    await renderInsights(games);
+    await selectTab('Openings');
+    await pickOption('Time control: All speeds', 'Bullet');
+
+    await pressButton('Clear filters');
+
+    expect(screen.getByText('Sicilian Defense')).toBeOnTheScreen();
+  });
+
   it('opens the games of a variation', async () => {
     await renderInsights(games);
     await selectTab('Openings');
@@ -220,4 +239,13 @@ it('exports the report of the chosen player', async () => {
   expect(services.files.sharedFiles).toEqual([
     { baseName: 'Insights Ben', format: 'html', text: expect.stringContaining('Score so far: 0%') },
   ]);
+});
+
+it('leaves the scores out of a report about Everyone', async () => {
+  const settings = { insightsPlayerKey: '' };
+  const { services } = await renderInsights([buildPacedGame()], { settings });
+
+  await pressButton('Export insights');
+
+  expect(services.files.sharedFiles[0].text).not.toMatch(/Head-to-head|Openings/);
 });

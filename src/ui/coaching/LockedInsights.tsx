@@ -1,5 +1,7 @@
 import { useRouter } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import Target from 'lucide-react-native/icons/target';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +10,7 @@ import { AppText } from '../primitives/AppText';
 import { Button } from '../primitives/Button';
 import { Card, ListCard } from '../primitives/Card';
 import { Icon } from '../primitives/Icon';
+import { LeftToRight } from '../primitives/LeftToRight';
 import { Screen } from '../screen/Screen';
 import { SPACING } from '../theme/tokens';
 import { INSIGHTS_TABS, TAB_ICONS } from './insightsTabs';
@@ -19,7 +22,7 @@ const EXAMPLE_SHARES = [0.66, 0.55, 0.6, 0.46, 0.38, 0.4, 0.26, 0.18];
 
 function ExampleChart() {
   return (
-    <View style={styles.chart}>
+    <LeftToRight style={styles.chart}>
       {EXAMPLE_SHARES.map((share) => (
         <View key={share} style={styles.fill}>
           <VerdictStack
@@ -31,6 +34,26 @@ function ExampleChart() {
           />
         </View>
       ))}
+    </LeftToRight>
+  );
+}
+
+interface FeatureRowProps {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+}
+
+function FeatureRow({ icon, title, description }: FeatureRowProps) {
+  return (
+    <View accessible style={styles.featureRow}>
+      <Icon icon={icon} color="accent" />
+      <View style={styles.fill}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {description}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -50,7 +73,7 @@ export function LockedInsights(props: Pick<ComponentProps<typeof Screen>, 'heade
     <Screen {...props} footer={unlockButton}>
       <Card>
         <View>
-          <AppText role="heading" variant="headline">
+          <AppText role="heading" variant="title">
             {t('insights.lockedTitle')}
           </AppText>
           <AppText variant="caption" color="textMuted">
@@ -62,16 +85,18 @@ export function LockedInsights(props: Pick<ComponentProps<typeof Screen>, 'heade
       </Card>
       <ListCard>
         {INSIGHTS_TABS.map((tab) => (
-          <View key={tab} accessible style={styles.benefit}>
-            <Icon icon={TAB_ICONS[tab]} color="accent" />
-            <View style={styles.fill}>
-              <AppText variant="bodyStrong">{t(`insights.tabs.${tab}`)}</AppText>
-              <AppText variant="caption" color="textMuted">
-                {t(`insights.purpose.${tab}`)}
-              </AppText>
-            </View>
-          </View>
+          <FeatureRow
+            key={tab}
+            icon={TAB_ICONS[tab]}
+            title={t(`insights.tabs.${tab}`)}
+            description={t(`insights.purpose.${tab}`)}
+          />
         ))}
+        <FeatureRow
+          icon={Target}
+          title={t('budgets.title')}
+          description={t('budgets.emptyTitle')}
+        />
       </ListCard>
     </Screen>
   );
@@ -79,11 +104,12 @@ export function LockedInsights(props: Pick<ComponentProps<typeof Screen>, 'heade
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  chart: { direction: 'ltr', flexDirection: 'row', gap: SPACING.sm },
-  benefit: {
+  chart: { flexDirection: 'row', gap: SPACING.sm },
+  featureRow: {
+    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
 });

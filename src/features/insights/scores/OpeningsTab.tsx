@@ -1,3 +1,4 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
 import { type Side, SIDES } from '../../../domain/game/side';
@@ -6,7 +7,9 @@ import { describeOpenings } from '../../../reports/insights/scoreDescriptions';
 import { useOpeningsQuery } from '../../../state/coaching/insightsQueries';
 import { useTextContext } from '../../../ui/charts/useGameText';
 import { PickerChip } from '../../../ui/coaching/PickerChip';
+import { Button } from '../../../ui/primitives/Button';
 import { Chip } from '../../../ui/primitives/Chip';
+import { MessageView } from '../../../ui/screen/MessageView';
 import { QueryContent } from '../../../ui/screen/QueryContent';
 import { ChipRow } from '../ChipRow';
 import { EmptyTab } from '../EmptyTab';
@@ -56,7 +59,17 @@ export function OpeningsTab({ playerKey }: { playerKey: string }) {
         openings[side].length === 0 ? (
           <TabScrollView>
             {controls}
-            <EmptyTab tab="openings" />
+            {category === null ? (
+              <EmptyTab tab="openings" />
+            ) : (
+              <MessageView icon={SearchX} title={t('diary.noMatchTitle')}>
+                <Button
+                  label={t('diary.clearFilters')}
+                  variant="secondary"
+                  onPress={() => setCategory(null)}
+                />
+              </MessageView>
+            )}
           </TabScrollView>
         ) : (
           <ScoreList

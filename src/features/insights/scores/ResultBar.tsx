@@ -4,6 +4,7 @@ import { OUTCOME_COLORS } from '../../../graphics/coachingColors';
 import type { ResultPart } from '../../../reports/insights/insightContent';
 import { ToneView } from '../../../ui/coaching/ToneView';
 import { AppText } from '../../../ui/primitives/AppText';
+import { LeftToRight } from '../../../ui/primitives/LeftToRight';
 import { useTheme } from '../../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
 
@@ -31,25 +32,19 @@ function ResultBlock({ outcome, share, label }: ResultPart) {
   );
 }
 
+/** Wins stay on the left in every language, like the first number of the score. */
 export function ResultBar({ parts }: { parts: readonly ResultPart[] }) {
   return (
-    <View style={styles.bar}>
+    <LeftToRight style={styles.bar}>
       {parts.map((part) => (
         <ResultBlock key={part.outcome} {...part} />
       ))}
-    </View>
+    </LeftToRight>
   );
 }
 
 const styles = StyleSheet.create({
-  // Wins stay on the left in every language, like the first number of the score.
-  bar: {
-    direction: 'ltr',
-    flexDirection: 'row',
-    gap: 2,
-    borderRadius: RADIUS.badge,
-    overflow: 'hidden',
-  },
+  bar: { flexDirection: 'row', gap: 2, borderRadius: RADIUS.badge, overflow: 'hidden' },
   block: {
     flexShrink: 1,
     justifyContent: 'center',

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import type { ScoreLine } from '../../../reports/insights/insightContent';
 import { GamesLink } from '../../../ui/coaching/GamesLink';
@@ -7,6 +13,9 @@ import { AppText } from '../../../ui/primitives/AppText';
 import { LeftToRight } from '../../../ui/primitives/LeftToRight';
 import { SPACING } from '../../../ui/theme/tokens';
 import { ResultBar } from './ResultBar';
+
+/** With less width for the title, the score moves to its own line. */
+const MIN_TITLE_WIDTH = 88;
 
 interface ScoreRowProps {
   line: ScoreLine;
@@ -17,13 +26,18 @@ interface ScoreRowProps {
 }
 
 export function ScoreRow({ line, titleVariant = 'bodyStrong', leading, style }: ScoreRowProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <GamesLink label={line.summary} selection={line.selection} style={[styles.row, style]}>
       {leading}
       <View style={styles.content}>
         <View>
           <View style={styles.heading}>
-            <AppText variant={titleVariant} numberOfLines={3} style={styles.title}>
+            <AppText
+              variant={titleVariant}
+              numberOfLines={3}
+              style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+            >
               {line.title}
             </AppText>
             <LeftToRight>
@@ -43,6 +57,6 @@ export function ScoreRow({ line, titleVariant = 'bodyStrong', leading, style }: 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   content: { flex: 1, gap: SPACING.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -42,5 +42,5 @@ export function FigureTiles({ figures }: { figures: readonly Figure[] }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexGrow: 1, maxWidth: '100%' },
-  card: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingEnd: SPACING.xs },
+  card: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingHorizontal: SPACING.md },
 });
