@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, maxWidth: '100%' },
   priceSkeleton: { width: 56, height: 16, borderRadius: RADIUS.badge },
 });
