@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, without which i18next selects wrong plural forms.
-import 'intl-pluralrules';
+import './pluralRulesPolyfill';
 
 import { createInstance, type i18n } from 'i18next';
 

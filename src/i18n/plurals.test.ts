@@ -12,7 +12,7 @@ afterAll(() => {
 });
 
 it('runs without the native plural rules', () => {
-  expect(Intl.PluralRules).not.toBe(NativePluralRules);
+  expect(new Intl.PluralRules('ru')).not.toBeInstanceOf(NativePluralRules);
 });
 
 it.each([
@@ -35,6 +35,7 @@ it.each([
   [3, 'few'],
   [11, 'many'],
   [100, 'other'],
+  [1_003, 'few'],
 ])('selects the ar form for %i games: %s', (count, expectedCategory) => {
   const { t } = buildLocalization('ar');
 
