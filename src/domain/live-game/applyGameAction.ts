@@ -4,13 +4,8 @@ import { getCurrentFen, type MoveInput, playMove } from '../game/boardRules';
 import { getFlagResult } from '../game/flagResult';
 import { type GameOutcome, getWinResult } from '../game/game';
 import { type BySide, getOpponent, type Side } from '../game/side';
-import {
-  canUndo,
-  getAvailableDrawClaim,
-  getMissingPlyCount,
-  type LiveGame,
-  normalizeNames,
-} from './liveGame';
+import { canUndo, getAvailableDrawClaim, getMissingPlyCount, type LiveGame } from './liveGame';
+import { setPlayerNames } from './rematch';
 
 export type GameCommand =
   | { type: 'start' | 'pause' | 'resume' | 'checkFlag' }
@@ -137,6 +132,6 @@ export function applyGameAction(game: LiveGame, action: GameAction): LiveGame {
         ? { ...game, nearSide: getOpponent(game.nearSide) }
         : game;
     case 'setNames':
-      return { ...game, names: normalizeNames(action.names) };
+      return setPlayerNames(game, action.names);
   }
 }

@@ -1,7 +1,7 @@
 import { buildTimeControl } from '../../../test/builders/buildTimeControl';
 import { endAt, GAME_ORIGIN, runGame } from '../../../test/clock/gameActions';
 import { buildFinishedGame } from './finishedGame';
-import { createRematch, getMatchPoints } from './rematch';
+import { createRematch, getMatchPoints, setPlayerNames } from './rematch';
 
 /** Ana had White and 5:00 in the near seat, and lost to Ben, who had 2:00. */
 function buildRematch(diaryEdits = {}) {
@@ -37,4 +37,22 @@ it.each([
   ['*', { white: 1, black: 0 }],
 ])('adds the result %s to the match score', (result, expectedPoints) => {
   expect(getMatchPoints(buildRematch(), result)).toEqual(expectedPoints);
+});
+
+it('resets the match score when a player is replaced', () => {
+  const game = setPlayerNames(buildRematch(), { white: 'Ben', black: 'Carl' });
+
+  expect(game.priorPoints).toEqual({ white: 0, black: 0 });
+});
+
+it('exchanges the points when the players exchange colors', () => {
+  const game = setPlayerNames(buildRematch(), { white: 'Ana', black: 'Ben' });
+
+  expect(game.priorPoints).toEqual({ white: 0, black: 1 });
+});
+
+it('keeps the match score when an unnamed player gets a name', () => {
+  const game = setPlayerNames(buildRematch({ blackName: '' }), { white: 'Ben', black: 'Ana' });
+
+  expect(game.priorPoints).toEqual({ white: 1, black: 0 });
 });
