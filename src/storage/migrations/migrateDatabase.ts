@@ -5,7 +5,7 @@ import { GAME_TABLES } from './version1/gameTables';
 import { TIME_CONTROL_TABLE } from './version1/timeControlTable';
 
 /** The script at index N upgrades version N to N + 1. A released script must never change. */
-const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly string[] = [
   [GAME_TABLES, COACHING_TABLES, TIME_CONTROL_TABLE, DRAFT_TABLE].join('\n'),
 ];
 
