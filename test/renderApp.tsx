@@ -39,16 +39,10 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function launchApp(
-  storage: { database: TestDatabase; storedItems: Map<string, string> },
-  options: LaunchOptions,
+async function mountApp(
+  services: FakeServices,
+  { initialUrl, onCommit = () => {} }: LaunchOptions,
 ) {
-  const { initialUrl, isPro = false, configureServices, onCommit = () => {} } = options;
-  const services = createFakeServices(storage);
-  if (isPro) {
-    await seedProEntitlement(services);
-  }
-  await configureServices?.(services);
   const view = await renderRouter('src/app', {
     initialUrl,
     wrapper: ({ children }) => (
@@ -58,10 +52,29 @@ async function launchApp(
     ),
   });
   await advanceTime(0);
+  return view;
+}
+
+async function launchApp(
+  storage: { database: TestDatabase; storedItems: Map<string, string> },
+  options: LaunchOptions,
+) {
+  const { isPro = false, configureServices } = options;
+  const services = createFakeServices(storage);
+  if (isPro) {
+    await seedProEntitlement(services);
+  }
+  await configureServices?.(services);
+  let view = await mountApp(services, options);
   return {
     ...storage,
     services,
     getPathname: view.getPathname,
+    /** Mounts the root again in the same process, as Android does when it recreates the activity. */
+    async remountApp() {
+      await view.unmount();
+      view = await mountApp(services, {});
+    },
     /** Simulates process death, then launches with new services on the same storage. */
     async relaunchApp(relaunchOptions: LaunchOptions = {}) {
       storage.database.injectFailure(() => true);

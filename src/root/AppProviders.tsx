@@ -1,8 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Services } from '../services/services';
+import { useLiveGameActions } from '../state/live-game/useLiveGame';
 import { useSetting } from '../state/settings/useSettings';
 import { AppRuntimeContext, useAppRuntime } from '../state/useAppRuntime';
 import { ToastProvider } from '../ui/screen/toastContext';
@@ -10,6 +11,13 @@ import { AppearanceProvider } from './AppearanceProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { FailureScreen } from './FailureScreen';
 import { useStartup } from './useStartup';
+
+function ScreenProviders({ children }: { children: ReactNode }) {
+  const { dispatchCommand } = useLiveGameActions();
+  // Nobody can press the clock after a render error or the loss of the Android activity.
+  useEffect(() => () => dispatchCommand({ type: 'pause' }), [dispatchCommand]);
+  return <ToastProvider>{children}</ToastProvider>;
+}
 
 function RuntimeProviders({ children }: { children: ReactNode }) {
   const { services, queryClient } = useAppRuntime();
@@ -25,7 +33,7 @@ function RuntimeProviders({ children }: { children: ReactNode }) {
         isColorBlind={isColorBlind}
       >
         <ErrorBoundary onError={services.logError}>
-          <ToastProvider>{children}</ToastProvider>
+          <ScreenProviders>{children}</ScreenProviders>
         </ErrorBoundary>
       </AppearanceProvider>
     </QueryClientProvider>

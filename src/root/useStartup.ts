@@ -13,11 +13,28 @@ type Startup =
   | { status: 'ready'; runtime: AppRuntime }
   | { status: 'failed'; failure: Failure };
 
+/**
+ * Android remounts the root in the same process when it recreates the activity. The subscribers of
+ * a runtime outlive its mount, so a second runtime would run a second clock on the same draft.
+ */
+const runtimeByServices = new WeakMap<Services, Promise<AppRuntime>>();
+
+async function getOrCreateRuntime(services: Services): Promise<AppRuntime> {
+  const runtimePromise = runtimeByServices.get(services) ?? createAppRuntime(services);
+  runtimeByServices.set(services, runtimePromise);
+  try {
+    return await runtimePromise;
+  } catch (error) {
+    runtimeByServices.delete(services);
+    throw error;
+  }
+}
+
 async function runStartup(services: Services): Promise<Startup> {
   try {
     // Without its fonts the app still works, in the system font.
     const [runtime] = await Promise.all([
-      createAppRuntime(services),
+      getOrCreateRuntime(services),
       loadAsync(UI_FONTS).catch(services.logError),
     ]);
     await loadActiveFaceFont(runtime).catch(services.logError);

@@ -20,16 +20,12 @@ export interface AppRuntime {
   liveGameStore: LiveGameStore;
 }
 
-async function openMigratedDatabase(services: Services): Promise<Database> {
-  const database = await services.openDatabase();
-  await migrateDatabase(database);
-  return database;
-}
-
 /** Rejects only when the database cannot be opened or migrated. */
 export async function createAppRuntime(services: Services): Promise<AppRuntime> {
-  const [database, settingsStore, entitlementStore] = await Promise.all([
-    openMigratedDatabase(services),
+  // The database comes first, so that a failed startup leaves no subscribed store behind.
+  const database = await services.openDatabase();
+  await migrateDatabase(database);
+  const [settingsStore, entitlementStore] = await Promise.all([
     createSettingsStore(services),
     createEntitlementStore(services),
   ]);
