@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 
@@ -18,6 +18,12 @@ interface AppearanceProviderProps {
   children: ReactNode;
 }
 
+/** Android changes its language without restarting the app, so each return reads it again. */
+function useDeviceLanguageTags({ appState, locale }: Services): string[] {
+  const getJoinedTags = () => locale.getLanguageTags().join(',');
+  return useSyncExternalStore(appState.subscribe, getJoinedTags).split(',');
+}
+
 /** Provides the language, formatters and theme. An omitted preference follows the device. */
 export function AppearanceProvider({
   services,
@@ -26,7 +32,7 @@ export function AppearanceProvider({
   isColorBlind = false,
   children,
 }: AppearanceProviderProps) {
-  const deviceTags = services.locale.getLanguageTags();
+  const deviceTags = useDeviceLanguageTags(services);
   const language = resolveLanguage(languageTag, deviceTags);
   const locale = resolveFormatLocale(language, deviceTags);
   const { direction, usesSystemFont } = language;
