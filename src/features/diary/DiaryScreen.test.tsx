@@ -158,6 +158,17 @@ describe('deletion', () => {
     expect((await readArchive(database)).games).toEqual(GAMES);
   });
 
+  it('restores two deleted games on two presses of Undo', async () => {
+    await renderDiary();
+    await swipeRow('newest', -200);
+    await swipeRow('middle', -200);
+
+    await pressButton('Undo');
+    await pressButton('Undo');
+
+    expect(getRowTitles()).toHaveLength(3);
+  });
+
   it('has a visible button', async () => {
     await renderDiary();
     await pressButton('More options');

@@ -10,7 +10,8 @@ import { removeCachedDiaryItem } from './diaryQueries';
 
 /**
  * Returns a function that deletes a game and offers Undo in a toast, which outlives the caller.
- * It reports a failure to the user and then resolves to false.
+ * Undo shows the replaced toast of an earlier deletion again, so a series is undone in reverse order.
+ * The function reports a failure to the user and then resolves to false.
  */
 export function useDeleteGame(): (gameId: string) => Promise<boolean> {
   const { t } = useTranslation();
@@ -32,15 +33,23 @@ export function useDeleteGame(): (gameId: string) => Promise<boolean> {
         }
       }
 
+      function offerUndo(record: GameRecord) {
+        const message = t('diary.gameDeleted');
+        showToast((previousToast) => {
+          function undoDeletion() {
+            if (previousToast?.message === message) showToast(previousToast);
+            void restoreGame(record);
+          }
+          return { message, action: { label: t('common.undo'), onPress: undoDeletion } };
+        });
+      }
+
       try {
         const record = await getGame(database, gameId);
         if (record !== null) {
           await deleteGame(database, gameId);
           removeCachedDiaryItem(queryClient, gameId);
-          showToast({
-            message: t('diary.gameDeleted'),
-            action: { label: t('common.undo'), onPress: () => void restoreGame(record) },
-          });
+          offerUndo(record);
           void invalidateArchiveQueries(queryClient);
         }
         return true;
