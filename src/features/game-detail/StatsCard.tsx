@@ -5,10 +5,10 @@ import type { Game } from '../../domain/game/game';
 import type { BySide } from '../../domain/game/side';
 import { describeMissingReadings, describeStats } from '../../reports/gameDescriptions';
 import { useTextContext } from '../../ui/charts/useGameText';
+import { PlayerName } from '../../ui/games/PlayerName';
 import { AppText } from '../../ui/primitives/AppText';
 import { Card } from '../../ui/primitives/Card';
 import { SPACING } from '../../ui/theme/tokens';
-import { PlayerName } from './PlayerName';
 
 export function StatsCard({ game, names }: { game: Game; names: BySide<string> }) {
   const context = useTextContext();
@@ -16,9 +16,11 @@ export function StatsCard({ game, names }: { game: Game; names: BySide<string> }
   const footnote = describeMissingReadings(context, game);
   return (
     <Card style={styles.card}>
-      <View aria-hidden style={styles.row}>
+      <View aria-hidden style={styles.names}>
         <PlayerName side="white" name={names.white} />
-        <PlayerName side="black" name={names.black} />
+        <View style={styles.blackName}>
+          <PlayerName side="black" name={names.black} />
+        </View>
       </View>
       {rows.map(({ label, white, black }) => (
         <View
@@ -55,6 +57,8 @@ export function StatsCard({ game, names }: { game: Game; names: BySide<string> }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
+  names: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  blackName: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', justifyContent: 'flex-end' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

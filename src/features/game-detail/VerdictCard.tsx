@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { BySide } from '../../domain/game/side';
 import type { SideVerdict } from '../../reports/game/gameReportData';
 import { VerdictBadge } from '../../ui/coaching/VerdictBadge';
+import { PlayerName } from '../../ui/games/PlayerName';
 import { AppText } from '../../ui/primitives/AppText';
 import { Card } from '../../ui/primitives/Card';
 import { SPACING } from '../../ui/theme/tokens';
-import { PlayerName } from './PlayerName';
 
 interface VerdictCardProps {
   verdicts: readonly SideVerdict[];

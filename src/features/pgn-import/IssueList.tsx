@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { SkippedGame, TruncatedGame } from '../../domain/pgn/importIssue';
 import type { ImportReport } from '../../state/pgn/importGames';
 import { CardCell } from '../../ui/games/CardCell';
-import { AppText } from '../../ui/primitives/AppText';
-import { SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
+import { ListHeading } from '../../ui/games/ListHeading';
+import { SPACING } from '../../ui/theme/tokens';
 import { IssueRow } from './IssueRow';
 
 type Issue = SkippedGame | TruncatedGame;
@@ -49,12 +49,10 @@ export function IssueList({ report, header }: { report: ImportReport; header: Re
 
   function renderEntry({ item: entry }: { item: ListEntry }) {
     return entry.type === 'heading' ? (
-      <View accessible role="heading" style={styles.heading}>
-        <AppText variant="bodyStrong">{t(`pgn.${entry.sectionName}`)}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {t('chess.gameCount', { count: entry.gameCount })}
-        </AppText>
-      </View>
+      <ListHeading
+        title={t(`pgn.${entry.sectionName}`)}
+        summary={t('chess.gameCount', { count: entry.gameCount })}
+      />
     ) : (
       <CardCell isFirst={entry.isFirst} isLast={entry.isLast}>
         <IssueRow issue={entry.issue} />
@@ -78,14 +76,4 @@ export function IssueList({ report, header }: { report: ImportReport; header: Re
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-  },
 });

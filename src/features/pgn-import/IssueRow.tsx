@@ -1,30 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getPlayerNames, getStartEpochMs } from '../../domain/game/game';
+import { getStartEpochMs } from '../../domain/game/game';
 import { SIDES } from '../../domain/game/side';
 import type { SkippedGame, TruncatedGame } from '../../domain/pgn/importIssue';
-import { getPlayerLabel } from '../../i18n/gameLabels';
 import { useFormatters } from '../../i18n/useFormatters';
+import { usePlayerLabels } from '../../ui/charts/useGameText';
+import { PlayerName } from '../../ui/games/PlayerName';
 import { AppText } from '../../ui/primitives/AppText';
-import { SideDot } from '../../ui/primitives/SideDot';
 import { SPACING } from '../../ui/theme/tokens';
 
 export function IssueRow({ issue }: { issue: SkippedGame | TruncatedGame }) {
   const { t } = useTranslation();
   const { formatDate, joinDetails } = useFormatters();
   const { gameNumber, header, reason } = issue;
-  const names = getPlayerNames(header);
+  const names = usePlayerLabels(header);
   return (
     <View accessible style={styles.row}>
       <View style={styles.players}>
         {SIDES.map((side) => (
-          <View key={side} style={styles.player}>
-            <SideDot side={side} />
-            <AppText variant="bodyMedium" numberOfLines={1} style={styles.name}>
-              {getPlayerLabel(t, names[side], side)}
-            </AppText>
-          </View>
+          <PlayerName key={side} side={side} name={names[side]} />
         ))}
       </View>
       <AppText variant="label" color={reason === 'duplicate' ? 'text' : 'warning'}>
@@ -45,6 +40,4 @@ export function IssueRow({ issue }: { issue: SkippedGame | TruncatedGame }) {
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: SPACING.md, paddingHorizontal: SPACING.lg },
   players: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
-  player: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flexShrink: 1 },
 });

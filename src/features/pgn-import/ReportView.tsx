@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ImportReport } from '../../state/pgn/importGames';
+import { OpenDiaryButton } from '../../ui/games/OpenDiaryButton';
 import { Button } from '../../ui/primitives/Button';
 import { ButtonRow } from '../../ui/primitives/ButtonRow';
 import { Screen } from '../../ui/screen/Screen';
@@ -18,7 +18,6 @@ interface ReportViewProps {
 
 export function ReportView({ report, onImportMore }: ReportViewProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const hasIssues = report.truncatedGames.length + report.skippedGames.length > 0;
   return (
     <Screen
@@ -27,7 +26,7 @@ export function ReportView({ report, onImportMore }: ReportViewProps) {
       footer={
         <ButtonRow>
           <Button label={t('pgn.importMore')} variant="secondary" onPress={onImportMore} />
-          <Button label={t('backup.openDiary')} onPress={() => router.dismissTo('/diary')} />
+          <OpenDiaryButton />
         </ButtonRow>
       }
     >

@@ -1,13 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRouter, useScrollToTop } from 'expo-router';
-import {
-  type ComponentProps,
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-} from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ComponentProps, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type DayTotals, getDayTotals, groupByDay } from '../../domain/diary/groupByDay';
@@ -16,6 +9,7 @@ import { SPACING } from '../theme/tokens';
 import { CardCell } from './CardCell';
 import { DayHeader } from './DayHeader';
 import { GameRow } from './GameRow';
+import { useOpenGame } from './useOpenGame';
 
 type ListEntry =
   | { type: 'day'; dayStartMs: number | null; totals: DayTotals }
@@ -76,7 +70,7 @@ export function GameList({
   renderRow = (rowProps) => <GameRow {...rowProps} />,
   onEndReached,
 }: GameListProps) {
-  const router = useRouter();
+  const openGame = useOpenGame();
   const listRef = useRef<FlashListRef<ListEntry>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
@@ -85,10 +79,6 @@ export function GameList({
   const entries = useMemo(
     () => buildListEntries(items, playerKey, lastDayTotals),
     [items, playerKey, lastDayTotals],
-  );
-  const openGame = useCallback(
-    (gameId: string) => router.navigate({ pathname: '/games/[gameId]', params: { gameId } }),
-    [router],
   );
 
   function renderEntry({ item: entry }: { item: ListEntry }) {

@@ -1,10 +1,10 @@
-import { Stack, useRouter } from 'expo-router';
+import { Stack } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GameRecord } from '../../domain/game/gameRecord';
-import { Button } from '../primitives/Button';
+import { OpenDiaryButton } from '../games/OpenDiaryButton';
 import { MessageView } from '../screen/MessageView';
 import { QueryContent } from '../screen/QueryContent';
 import { Screen } from '../screen/Screen';
@@ -21,14 +21,13 @@ interface GameQueryScreenProps {
 
 function GameNotFound() {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <MessageView
       icon={SearchX}
       title={t('gameDetail.notFoundTitle')}
       message={t('gameDetail.notFoundMessage')}
     >
-      <Button label={t('gameDetail.openDiary')} onPress={() => router.dismissTo('/diary')} />
+      <OpenDiaryButton />
     </MessageView>
   );
 }

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Side } from '../../domain/game/side';
 import { describeClock } from '../../reports/gameDescriptions';
+import { PlayerName } from '../games/PlayerName';
 import { AppText } from '../primitives/AppText';
 import { LeftToRight } from '../primitives/LeftToRight';
-import { SideDot } from '../primitives/SideDot';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
@@ -31,10 +31,7 @@ export function PlayerClockRow({ side, name, clockMs, isActive }: PlayerClockRow
       aria-selected={isActive}
       style={styles.row}
     >
-      <SideDot side={side} />
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-        {name}
-      </AppText>
+      <PlayerName side={side} name={name} />
       {clockMs !== null && (
         <LeftToRight
           style={[styles.clock, { backgroundColor: isActive ? colors.accent : colors.surface }]}
@@ -53,9 +50,9 @@ const styles = StyleSheet.create({
     minHeight: PLAYER_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  name: { flex: 1 },
   clock: { minWidth: 76, paddingHorizontal: SPACING.md, borderRadius: RADIUS.field },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Side } from '../../domain/game/side';
-import { AppText } from '../../ui/primitives/AppText';
-import { SideDot } from '../../ui/primitives/SideDot';
-import { SPACING } from '../../ui/theme/tokens';
+import { AppText } from '../primitives/AppText';
+import { SideDot } from '../primitives/SideDot';
+import { SPACING } from '../theme/tokens';
 
 export function PlayerName({ side, name }: { side: Side; name: string }) {
   return (
@@ -18,5 +18,5 @@ export function PlayerName({ side, name }: { side: Side; name: string }) {
 
 const styles = StyleSheet.create({
   player: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, writingDirection: 'auto' },
 });
