@@ -26,6 +26,8 @@ async function pickFile(page: Page, filePath: string) {
 
 test('export, import and rejected files', async ({ page }, testInfo) => {
   await openApp(page, '/backup');
+  await page.getByText(/^0 games/).waitFor();
+  await captureState(page, 'backup-new-phone');
   await callDevControl(page, 'loadSampleData');
   await captureScreen(page, 'backup-idle');
   await tapButton(page, 'Export archive');
@@ -47,7 +49,7 @@ test('export, import and rejected files', async ({ page }, testInfo) => {
   await page.getByText('This backup has 4 games').waitFor();
   await captureScreen(page, 'backup-preview');
   await tapButton(page, 'Replace everything');
-  await captureState(page, 'backup-replace-confirmation');
+  await captureScreen(page, 'backup-replace-confirmation');
   await callDevControl(page, 'setDatabaseReadOnly', true);
   await tapButton(page, 'Replace');
   await page.getByRole('alert').waitFor();

@@ -66,7 +66,7 @@ test('PGN import', async ({ page }) => {
   await tapButton(page, 'Choose a time control');
   await captureState(page, 'import-control-picker');
   await tapButton(page, 'Another time control');
-  await captureState(page, 'import-control-entry');
+  await captureScreen(page, 'import-control-entry');
   await tapButton(page, 'Save');
   await callDevControl(page, 'setDatabaseReadOnly', true);
   await tapButton(page, 'Import 1 game');

@@ -28,6 +28,7 @@ async function renderSlowImport() {
   const readBytes = () => new Promise((resolve) => setTimeout(() => resolve(bytes), 1_000));
   services.files.pickFile.mockResolvedValue({ name: 'a.json', sizeBytes: bytes.length, readBytes });
   await pressButton('Import a backup');
+  return { services };
 }
 
 describe('export', () => {
@@ -67,6 +68,12 @@ describe('import', () => {
     await renderSlowImport();
 
     expect(screen.getByRole('progressbar', { name: 'Checking the file' })).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake while the file is checked', async () => {
+    const { services } = await renderSlowImport();
+
+    expect(services.keepAwake.setKeepAwake).toHaveBeenLastCalledWith(true);
   });
 
   it('shows no preview after the check is canceled', async () => {

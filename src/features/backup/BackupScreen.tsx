@@ -1,20 +1,19 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useBackupExport } from '../../state/backup/useBackupExport';
 import { useBackupImport } from '../../state/backup/useBackupImport';
-import { AppText } from '../../ui/primitives/AppText';
+import { useGameCountQuery } from '../../state/games/gameQueries';
+import { Button } from '../../ui/primitives/Button';
 import { ListCard } from '../../ui/primitives/Card';
-import { Icon } from '../../ui/primitives/Icon';
 import { ListRow } from '../../ui/primitives/ListRow';
-import { TaskProgress } from '../../ui/primitives/TaskProgress';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
-import { Sheet } from '../../ui/sheets/Sheet';
-import { SPACING } from '../../ui/theme/tokens';
-import { ExportCard } from './ExportCard';
+import { Footnote } from '../../ui/transfer/Footnote';
+import { ProgressSheet } from '../../ui/transfer/ProgressSheet';
+import { ArchiveCard } from './ArchiveCard';
+import { ExportAction } from './ExportAction';
 import { ImportNotice } from './ImportNotice';
 import { PreviewSheet } from './PreviewSheet';
 
@@ -23,33 +22,48 @@ export function BackupScreen() {
   const backupExport = useBackupExport();
   const { state, progress, pickBackup, restorePreview, cancelTask, resetImport } =
     useBackupImport();
+  const { data: gameCount } = useGameCountQuery();
+  // An empty archive usually means a new phone.
+  const isImportPrimary = gameCount === 0;
+  // A restore would change the archive between two batches of the export.
+  const isImportDisabled = backupExport.progress !== null;
+  const startImport = () => void pickBackup();
+
   return (
     <Screen header={<StackHeader title={t('backup.title')} />}>
-      <ExportCard {...backupExport} />
-      <ListCard>
-        <ListRow
-          title={t('backup.import')}
-          icon={Download}
-          // A restore would change the archive between two batches of the export.
-          disabled={backupExport.progress !== null}
-          onPress={() => void pickBackup()}
-        />
-      </ListCard>
-      <ImportNotice state={state} />
-      <View style={styles.note}>
-        <Icon icon={CloudOff} color="textMuted" />
-        <AppText variant="caption" color="textMuted" style={styles.noteText}>
-          {t('backup.cloudNote')}
-        </AppText>
-      </View>
-      {progress !== null && (
-        <Sheet title={t('backup.import')} onClose={cancelTask}>
-          <TaskProgress
-            label={state.status === 'preview' ? t('backup.restoring') : t('backup.checking')}
-            progress={progress}
-            onCancel={cancelTask}
+      <ArchiveCard gameCount={gameCount}>
+        {isImportPrimary && (
+          <Button
+            label={t('backup.import')}
+            icon={Download}
+            isDisabled={isImportDisabled}
+            onPress={startImport}
           />
-        </Sheet>
+        )}
+        <ExportAction
+          backupExport={backupExport}
+          variant={isImportPrimary ? 'secondary' : 'primary'}
+        />
+      </ArchiveCard>
+      {!isImportPrimary && (
+        <ListCard>
+          <ListRow
+            title={t('backup.import')}
+            icon={Download}
+            disabled={isImportDisabled}
+            onPress={startImport}
+          />
+        </ListCard>
+      )}
+      <ImportNotice state={state} />
+      <Footnote icon={CloudOff} text={t('backup.cloudNote')} />
+      {progress !== null && (
+        <ProgressSheet
+          title={t('backup.import')}
+          label={state.status === 'preview' ? t('backup.restoring') : t('backup.checking')}
+          progress={progress}
+          onCancel={cancelTask}
+        />
       )}
       {progress === null && state.status === 'preview' && (
         <PreviewSheet
@@ -62,13 +76,3 @@ export function BackupScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  note: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingTop: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-  },
-  noteText: { flex: 1 },
-});

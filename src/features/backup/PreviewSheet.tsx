@@ -65,6 +65,8 @@ export function PreviewSheet({ preview, hasRestoreFailed, onRestore, onClose }: 
           {t('backup.replaceWarning', { count: removedGameCount })}
         </AppText>
       )}
+      {/* Also keeps Replace clear of its confirmation button, which a double tap would press. */}
+      <Button label={t('common.cancel')} variant="mutedLink" onPress={onClose} />
     </Sheet>
   );
 }

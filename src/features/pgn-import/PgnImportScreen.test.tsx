@@ -106,6 +106,12 @@ describe('a running import', () => {
     expect(services.keepAwake.setKeepAwake).toHaveBeenLastCalledWith(false);
   });
 
+  it('has no backdrop that would cancel it', async () => {
+    await renderRunningImport();
+
+    expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+  });
+
   it('saves no game when it is canceled', async () => {
     const { database } = await renderRunningImport();
 
@@ -155,6 +161,14 @@ it('reports a file of another format', async () => {
   await renderWithFile(JSON.stringify({ games: [{ sanMoves: ['e4', 'e5'] }] }, null, 2));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/No games found/);
+});
+
+it('links to Backup', async () => {
+  const { getPathname } = await renderApp({ initialUrl: '/import' });
+
+  await pressButton('Import a backup');
+
+  expect(getPathname()).toBe('/backup');
 });
 
 it('keeps pasted text when the preview is canceled', async () => {

@@ -69,7 +69,7 @@ export function PreviewSheet({
       <ArchiveFullNotice skippedGames={skippedGames} />
       {hasImportFailed && <Notice tone="error" title={t('backup.restoreFailed')} />}
       <Button label={t('pgn.import', { count: candidates.length })} onPress={onImport} />
-      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+      <Button label={t('common.cancel')} variant="mutedLink" onPress={onClose} />
     </Sheet>
   );
 }

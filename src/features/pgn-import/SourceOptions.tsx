@@ -1,17 +1,17 @@
+import { useRouter } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Download from 'lucide-react-native/icons/download';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { PgnErrorCode } from '../../state/pgn/usePgnImport';
-import { AppText } from '../../ui/primitives/AppText';
 import { Button } from '../../ui/primitives/Button';
-import { Card, ListCard } from '../../ui/primitives/Card';
-import { Icon } from '../../ui/primitives/Icon';
+import { ListCard } from '../../ui/primitives/Card';
 import { ListRow } from '../../ui/primitives/ListRow';
 import { Notice } from '../../ui/primitives/Notice';
-import { SPACING } from '../../ui/theme/tokens';
+import { Footnote } from '../../ui/transfer/Footnote';
+import { IntroCard } from '../../ui/transfer/IntroCard';
 import { getErrorText } from './getErrorText';
 
 interface SourceOptionsProps {
@@ -22,40 +22,22 @@ interface SourceOptionsProps {
 
 export function SourceOptions({ errorCode, onChooseFile, onPaste }: SourceOptionsProps) {
   const { t } = useTranslation();
+  const router = useRouter();
   return (
     <>
-      <Card>
-        <View style={styles.heading}>
-          <AppText role="heading" variant="title">
-            {t('pgn.introTitle')}
-          </AppText>
-          <AppText variant="label" color="textMuted">
-            {t('pgn.introMessage')}
-          </AppText>
-        </View>
+      <IntroCard title={t('pgn.introTitle')} message={t('pgn.introMessage')}>
         {errorCode !== null && <Notice tone="error" {...getErrorText(t, errorCode)} />}
         <Button label={t('pgn.chooseFile')} icon={FileDown} onPress={onChooseFile} />
-      </Card>
+      </IntroCard>
       <ListCard>
         <ListRow title={t('pgn.paste')} icon={ClipboardPaste} onPress={onPaste} />
+        <ListRow
+          title={t('backup.import')}
+          icon={Download}
+          onPress={() => router.navigate('/backup')}
+        />
       </ListCard>
-      <View style={styles.note}>
-        <Icon icon={Timer} color="textMuted" />
-        <AppText variant="caption" color="textMuted" style={styles.noteText}>
-          {t('pgn.clockNote')}
-        </AppText>
-      </View>
+      <Footnote icon={Timer} text={t('pgn.clockNote')} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: SPACING.xs },
-  note: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingTop: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-  },
-  noteText: { flex: 1 },
-});

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { usePgnImport } from '../../state/pgn/usePgnImport';
-import { TaskProgress } from '../../ui/primitives/TaskProgress';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
-import { Sheet } from '../../ui/sheets/Sheet';
+import { ProgressSheet } from '../../ui/transfer/ProgressSheet';
 import { PasteSheet } from './PasteSheet';
 import { PreviewSheet } from './PreviewSheet';
 import { SourceOptions } from './SourceOptions';
@@ -25,11 +24,13 @@ export function SourceView(pgnImport: ReturnType<typeof usePgnImport>) {
 
   function renderSheet() {
     if (progress !== null) {
-      const label = state.status === 'preview' ? t('backup.restoring') : t('backup.checking');
       return (
-        <Sheet title={t('pgn.title')} onClose={cancelTask}>
-          <TaskProgress label={label} progress={progress} onCancel={cancelTask} />
-        </Sheet>
+        <ProgressSheet
+          title={t('pgn.title')}
+          label={state.status === 'preview' ? t('backup.restoring') : t('backup.checking')}
+          progress={progress}
+          onCancel={cancelTask}
+        />
       );
     }
     if (state.status === 'preview') {

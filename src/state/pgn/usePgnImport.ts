@@ -5,7 +5,6 @@ import { MAX_PGN_BYTES } from '../../domain/pgn/importLimits';
 import type { TimeControl } from '../../domain/time-control/timeControl';
 import { invalidateArchiveQueries } from '../queryClient';
 import { useAppRuntime } from '../useAppRuntime';
-import { useKeepAwake } from '../useKeepAwake';
 import { useProgressTask } from '../useProgressTask';
 import { createEmptyReport, importGames, type ImportReport } from './importGames';
 import { type ImportPreview, previewImport } from './previewImport';
@@ -39,9 +38,6 @@ export function usePgnImport() {
   const [state, setState] = useState<PgnImportState>({ status: 'idle' });
   const [fallbackControl, setFallbackControl] = useState<TimeControl | null>(null);
   const { progress, runTask, cancelTask } = useProgressTask();
-
-  // A large import takes minutes, and the phone suspends the app when the screen locks.
-  useKeepAwake(progress !== null);
 
   function resetImport() {
     setState({ status: 'idle' });
