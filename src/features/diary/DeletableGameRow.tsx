@@ -59,13 +59,15 @@ export function DeletableGameRow({ isEditing, ...rowProps }: DeletableGameRowPro
             />
           </View>
           {isEditing && (
-            <Touchable
-              aria-label={t('diary.deleteGame', { game: getGameTitle(t, rowProps.item) })}
-              onPress={deletion.startDeletion}
-              style={[styles.deleteButton, { backgroundColor: colors.errorContainer }]}
-            >
-              <Icon icon={Trash2} color="error" />
-            </Touchable>
+            <View style={styles.deleteCell}>
+              <Touchable
+                aria-label={t('diary.deleteGame', { game: getGameTitle(t, rowProps.item) })}
+                onPress={deletion.startDeletion}
+                style={[styles.deleteButton, { backgroundColor: colors.errorContainer }]}
+              >
+                <Icon icon={Trash2} color="error" />
+              </Touchable>
+            </View>
           )}
         </Animated.View>
       </View>
@@ -78,12 +80,12 @@ const styles = StyleSheet.create({
   backgroundLabel: { alignItems: 'center', gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   game: { flex: 1 },
+  deleteCell: { width: MIN_TOUCH_SIZE + SPACING.md },
   deleteButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    marginEnd: SPACING.md,
     borderRadius: RADIUS.round,
   },
 });

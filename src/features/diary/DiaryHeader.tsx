@@ -10,6 +10,7 @@ import { Button } from '../../ui/primitives/Button';
 import { IconButton } from '../../ui/primitives/IconButton';
 import { TabHeader } from '../../ui/screen/TabHeader';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
+import { useIsCompactWindow } from '../../ui/useIsCompactWindow';
 import { DiaryMenu } from './DiaryMenu';
 import { FilterBar } from './FilterBar';
 import { SearchField } from './SearchField';
@@ -30,6 +31,8 @@ export function DiaryHeader({
   const { t } = useTranslation();
   const router = useRouter();
   const [isSearching, setIsSearching] = useState(false);
+  const isCompact = useIsCompactWindow();
+  const openImport = () => router.navigate('/import');
 
   function closeSearch() {
     setIsSearching(false);
@@ -56,14 +59,14 @@ export function DiaryHeader({
                 onPress={() => setIsSearching(true)}
               />
             )}
-            <IconButton
-              icon={Plus}
-              label={t('diary.importGames')}
-              onPress={() => router.navigate('/import')}
-            />
+            {/* The menu has it too: a third button would not fit beside a long title. */}
+            {!isCompact && (
+              <IconButton icon={Plus} label={t('diary.importGames')} onPress={openImport} />
+            )}
             <DiaryMenu
               filter={filter}
               onOpenPlayers={openPlayers}
+              onOpenImport={openImport}
               onStartEditing={() => onChangeEditing(true)}
             />
           </>

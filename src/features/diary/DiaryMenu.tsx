@@ -1,31 +1,31 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Share from 'lucide-react-native/icons/share';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { DiaryFilter } from '../../domain/diary/diaryFilter';
 import { useListGameIds } from '../../state/games/diaryQueries';
 import { useExportPgn } from '../../state/pgn/useExportPgn';
 import { IconButton } from '../../ui/primitives/IconButton';
 import { type MenuItem, MenuSheet } from '../../ui/sheets/MenuSheet';
-import { useTheme } from '../../ui/theme/theme';
-import { MIN_TOUCH_SIZE } from '../../ui/theme/tokens';
+import { ProgressSheet } from '../../ui/transfer/ProgressSheet';
 
 interface DiaryMenuProps {
   filter: DiaryFilter;
   onOpenPlayers: () => void;
+  onOpenImport: () => void;
   onStartEditing: () => void;
 }
 
-export function DiaryMenu({ filter, onOpenPlayers, onStartEditing }: DiaryMenuProps) {
+export function DiaryMenu({ filter, onOpenPlayers, onOpenImport, onStartEditing }: DiaryMenuProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const listGameIds = useListGameIds();
-  const { exportGames, isExporting } = useExportPgn();
+  const { exportGames, progress, cancelExport } = useExportPgn();
   const items: MenuItem[] = [
     {
       label: t('players.title'),
@@ -33,10 +33,11 @@ export function DiaryMenu({ filter, onOpenPlayers, onStartEditing }: DiaryMenuPr
       icon: Users,
       onSelect: onOpenPlayers,
     },
+    { label: t('diary.importGames'), icon: FileDown, onSelect: onOpenImport },
     {
       label: t('pgn.export.action'),
       description: t('diary.exportPgnDescription'),
-      icon: Share,
+      icon: FileUp,
       onSelect: () => exportGames(() => listGameIds(filter)),
     },
     { label: t('diary.deleteGames'), icon: Trash2, isDestructive: true, onSelect: onStartEditing },
@@ -47,25 +48,20 @@ export function DiaryMenu({ filter, onOpenPlayers, onStartEditing }: DiaryMenuPr
     setIsOpen(true);
   }
 
-  if (isExporting) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
-  }
   return (
     <>
       <IconButton icon={Ellipsis} label={t('common.more')} onPress={openMenu} />
       {isOpen && (
         <MenuSheet title={t('app.tabs.diary')} items={items} onClose={() => setIsOpen(false)} />
       )}
+      {progress !== null && (
+        <ProgressSheet
+          title={t('pgn.export.action')}
+          label={t('backup.exporting')}
+          progress={progress}
+          onCancel={cancelExport}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { width: MIN_TOUCH_SIZE },
-});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { type DiaryFilter, SIDE_RESULTS } from '../../domain/diary/diaryFilter';
+import type { ControlSummary } from '../../domain/game/gameListItem';
 import { getControlSummaryLabel } from '../../ui/games/gameRowLabels';
 import { OptionSheet } from '../../ui/sheets/OptionSheet';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
@@ -20,7 +21,7 @@ export function FilterBar({ filter, onChangeFilter }: FilterBarProps) {
   const { t } = useTranslation();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const [playerLabel, setPlayerLabel] = useState('');
-  const [controlLabel, setControlLabel] = useState('');
+  const [selectedControl, setSelectedControl] = useState<ControlSummary | null>(null);
   const hasPlayer = filter.playerKey !== null;
   const resultLabels = {
     win: hasPlayer ? t('diary.wins') : t('diary.whiteWon'),
@@ -58,7 +59,9 @@ export function FilterBar({ filter, onChangeFilter }: FilterBarProps) {
         />
         <FilterChip
           label={t('diary.timeControl')}
-          valueLabel={filter.controlNotation === null ? null : controlLabel}
+          valueLabel={
+            filter.controlNotation === null ? null : getControlSummaryLabel(t, selectedControl)
+          }
           onOpen={() => openSheet('control')}
           onClear={() => onChangeFilter({ controlNotation: null })}
         />
@@ -84,7 +87,7 @@ export function FilterBar({ filter, onChangeFilter }: FilterBarProps) {
       {sheetName === 'control' && (
         <ControlFilterSheet
           onSelect={(control) => {
-            setControlLabel(getControlSummaryLabel(t, control));
+            setSelectedControl(control);
             onChangeFilter({ controlNotation: control.notation });
           }}
           onClose={closeSheet}

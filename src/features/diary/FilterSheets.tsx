@@ -16,6 +16,7 @@ interface FilterSheetProps<Value> {
 
 interface QueryOptionSheetProps<Value> extends FilterSheetProps<Value> {
   title: string;
+  message?: string;
   query: { data: Value[] | undefined; isError: boolean; refetch: () => unknown };
   getLabel: (value: Value) => string;
 }
@@ -62,6 +63,7 @@ export function PlayerFilterSheet(props: FilterSheetProps<Player>) {
     <QueryOptionSheet
       {...props}
       title={t('diary.player')}
+      message={query.data?.length === 0 ? t('players.emptyMessage') : undefined}
       query={query}
       getLabel={(player) => player.name}
     />

@@ -13,8 +13,9 @@ async function exportSeededGames(gameIds) {
     buildGame({ id: 'clock-only' }),
   ]);
   const services = createFakeServices({ database, storedItems: new Map() });
-  const exportedCount = await exportPgn({ database, services }, gameIds);
-  return { exportedCount, sharedFiles: services.files.sharedFiles };
+  const reportProgress = jest.fn();
+  const exportedCount = await exportPgn({ database, services }, gameIds, reportProgress);
+  return { exportedCount, reportProgress, sharedFiles: services.files.sharedFiles };
 }
 
 it('writes the games to one file in the given order', async () => {
@@ -37,4 +38,10 @@ it('names the file of one game after its players and date', async () => {
   const { sharedFiles } = await exportSeededGames(['king-pawn']);
 
   expect(sharedFiles).toMatchObject([{ baseName: 'Ana-Ben-2027-01-07', format: 'pgn' }]);
+});
+
+it('reports progress after each game, with or without moves', async () => {
+  const { reportProgress } = await exportSeededGames(['king-pawn', 'clock-only']);
+
+  expect(reportProgress.mock.calls).toEqual([[0.5], [1]]);
 });

@@ -1,22 +1,24 @@
+import type { ReportProgress } from '../../domain/backup/backup';
 import type { Game } from '../../domain/game/game';
 import { getLocalDate } from '../../domain/pgn/tags/dateTags';
 import { writePgn } from '../../domain/pgn/writePgn';
 import type { SqlExecutor } from '../../services/database';
 import { getGame } from '../../storage/games/gameRepository';
 import type { AppRuntime } from '../appRuntime';
-import { createYieldPoint } from '../createYieldPoint';
 
 const DEFAULT_BASE_NAME = 'chess-games';
 
 async function* readGamesWithMoves(
   executor: SqlExecutor,
   gameIds: readonly string[],
+  reportProgress: ReportProgress,
 ): AsyncGenerator<Game, undefined> {
-  for (const gameId of gameIds) {
+  for (const [index, gameId] of gameIds.entries()) {
     const record = await getGame(executor, gameId);
     if (record && record.game.sanMoves.length > 0) {
       yield record.game;
     }
+    await reportProgress((index + 1) / gameIds.length);
   }
 }
 
@@ -29,13 +31,13 @@ function getGameBaseName({ whiteName, blackName, startedAt }: Game): string {
 export async function exportPgn(
   { database, services }: Pick<AppRuntime, 'database' | 'services'>,
   gameIds: readonly string[],
+  reportProgress: ReportProgress,
 ): Promise<number> {
-  const games = readGamesWithMoves(database, gameIds);
+  const games = readGamesWithMoves(database, gameIds, reportProgress);
   const { value: firstGame } = await games.next();
   if (firstGame === undefined) {
     return 0;
   }
-  const yieldPoint = createYieldPoint(services.timeSource);
   let exportedCount = 1;
 
   async function* writeChunks(firstChunk: string) {
@@ -43,7 +45,6 @@ export async function exportPgn(
     for await (const game of games) {
       yield writePgn(game);
       exportedCount += 1;
-      await yieldPoint();
     }
   }
 

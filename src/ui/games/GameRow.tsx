@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { getRowVerdicts } from '../../domain/diary/rowVerdicts';
 import { findPlayerSide, type GameListItem } from '../../domain/game/gameListItem';
@@ -12,13 +12,13 @@ import { VerdictTeaser } from '../coaching/VerdictTeaser';
 import { AppText } from '../primitives/AppText';
 import { Touchable } from '../primitives/Touchable';
 import { SPACING } from '../theme/tokens';
+import { useIsCompactWindow } from '../useIsCompactWindow';
 import { getControlSummaryLabel, getGameTitle } from './gameRowLabels';
 import { GameThumbnail } from './GameThumbnail';
 import { PlayerLine } from './PlayerLine';
 
 export const ROW_THUMBNAIL_SIZE = 72;
 const COMPACT_THUMBNAIL_SIZE = 56;
-const MAX_COMPACT_WINDOW_WIDTH = 360;
 /** The width of `VerdictTeaser`, which contains no text and does not scale. */
 const TEASER_WIDTH = 90;
 
@@ -40,7 +40,7 @@ export const GameRow = memo(function GameRow({
 }: GameRowProps) {
   const { t } = useTranslation();
   const { formatDate, joinDetails } = useFormatters();
-  const isCompact = useWindowDimensions().width <= MAX_COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsCompactWindow();
   const verdicts = getRowVerdicts(item.verdicts, findPlayerSide(item.names, playerKey));
   const visibleVerdicts = isPro ? verdicts : { row: null, white: null, black: null };
   const hasTeaser = !isPro && Object.values(verdicts).some((verdict) => verdict !== null);
@@ -75,8 +75,12 @@ export const GameRow = memo(function GameRow({
           {SIDES.map((side) => (
             <PlayerLine key={side} item={item} side={side} verdict={visibleVerdicts[side]} />
           ))}
-          <View style={[styles.footer, hasTeaser && styles.footerBesideTeaser]}>
-            <AppText variant="caption" color="textMuted" style={styles.details}>
+          <View style={styles.footer}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              style={hasTeaser ? styles.detailsBesideTeaser : styles.details}
+            >
               {joinDetails(details)}
             </AppText>
             {visibleVerdicts.row && <VerdictBadge verdict={visibleVerdicts.row} />}
@@ -111,8 +115,9 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
-  footerBesideTeaser: { flexWrap: 'nowrap' },
-  details: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink as well, Yoga would use a basis of 0 and never wrap the badge.
+  details: { flexGrow: 1, maxWidth: '100%' },
+  detailsBesideTeaser: { flex: 1 },
   teaserSpace: { width: TEASER_WIDTH },
   teaser: {
     position: 'absolute',

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { GameListItem } from '../../domain/game/gameListItem';
 import { buildClockCurvesSvg } from '../../graphics/clockCurvesSvg';
 import { BoardThumbnail } from '../board/BoardThumbnail';
@@ -9,11 +11,11 @@ interface GameThumbnailProps {
   size: number;
 }
 
-export function GameThumbnail({ thumbnail, size }: GameThumbnailProps) {
+export const GameThumbnail = memo(function GameThumbnail({ thumbnail, size }: GameThumbnailProps) {
   const { colors } = useTheme();
   return 'fen' in thumbnail ? (
     <BoardThumbnail {...thumbnail} size={size} />
   ) : (
     <SvgThumbnail svg={buildClockCurvesSvg(thumbnail.clockCurves, colors)} size={size} />
   );
-}
+});

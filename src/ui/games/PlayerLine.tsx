@@ -13,7 +13,7 @@ import { SideDot } from '../primitives/SideDot';
 import { SPACING } from '../theme/tokens';
 
 interface PlayerLineProps {
-  item: GameListItem;
+  item: Pick<GameListItem, 'names' | 'result'>;
   side: Side;
   /** Shown beside the name. */
   verdict: Verdict | null;
@@ -27,9 +27,11 @@ export function PlayerLine({ item, side, verdict }: PlayerLineProps) {
     <View style={styles.line}>
       <SideDot side={side} />
       <View style={styles.player}>
-        <AppText variant={variant} numberOfLines={1} style={styles.name}>
-          {getPlayerLabel(t, item.names[side], side)}
-        </AppText>
+        <View style={styles.nameCell}>
+          <AppText variant={variant} numberOfLines={1} style={styles.name}>
+            {getPlayerLabel(t, item.names[side], side)}
+          </AppText>
+        </View>
         {verdict && <VerdictBadge verdict={verdict} />}
       </View>
       <AppText variant={variant}>
@@ -48,5 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  name: { maxWidth: '100%' },
+  // The badge wraps only when it would leave the name less than this basis.
+  nameCell: { flexGrow: 1, flexBasis: 72, flexDirection: 'row' },
+  name: { flexShrink: 1, writingDirection: 'auto' },
 });
