@@ -1,9 +1,12 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/primitives/Button';
-import { ButtonRow } from '../../ui/primitives/ButtonRow';
+import { IconButton } from '../../ui/primitives/IconButton';
 import { useGoBack } from '../../ui/screen/useGoBack';
+import { SPACING } from '../../ui/theme/tokens';
+import { useIsCompactWindow } from '../../ui/useIsCompactWindow';
 import type { MoveEntry } from './useMoveEntry';
 
 function MainButton({ moveEntry }: { moveEntry: MoveEntry }) {
@@ -23,18 +26,33 @@ function MainButton({ moveEntry }: { moveEntry: MoveEntry }) {
   }
 }
 
+/** Stays on one line, because the board leaves no height for a second. */
 export function EntryButtons({ moveEntry }: { moveEntry: MoveEntry }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
+  const undoProps = {
+    label: t('common.undo'),
+    icon: Undo2,
+    isDisabled: moveEntry.moves.length === 0,
+    onPress: moveEntry.undoMove,
+  };
   return (
-    <ButtonRow>
-      <Button
-        label={t('common.undo')}
-        icon={Undo2}
-        variant="secondary"
-        isDisabled={moveEntry.moves.length === 0}
-        onPress={moveEntry.undoMove}
-      />
-      <MainButton moveEntry={moveEntry} />
-    </ButtonRow>
+    <View style={styles.row}>
+      {isCompact ? (
+        <IconButton {...undoProps} />
+      ) : (
+        <View style={styles.cell}>
+          <Button {...undoProps} variant="secondary" />
+        </View>
+      )}
+      <View style={styles.cell}>
+        <MainButton moveEntry={moveEntry} />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  cell: { flex: 1 },
+});

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,8 @@ import { EntryStatus } from './EntryStatus';
 import { UnsavedMovesGuard } from './UnsavedMovesGuard';
 import { useMoveEntry } from './useMoveEntry';
 
-const MIN_PANEL_HEIGHT = 152;
+/** The back swipe of iOS would take over a drag that starts on the leftmost file. */
+const SCREEN_OPTIONS = { gestureEnabled: false };
 
 function EnteredMoves({ game }: { game: Game }) {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ function EnteredMoves({ game }: { game: Game }) {
 export function MoveEditor({ savedGame }: { savedGame: Game }) {
   const { t } = useTranslation();
   const names = usePlayerLabels(savedGame);
-  const { boardSize, isSideBySide, spareHeight } = useBoardLayout(MIN_PANEL_HEIGHT);
+  const { boardSize, isSideBySide, spareHeight } = useBoardLayout();
   const moveEntry = useMoveEntry(savedGame);
   const { game, moves, status, boardOutcome } = moveEntry;
   const clockReadings = useMemo(() => listClockReadings(savedGame), [savedGame]);
@@ -44,6 +46,7 @@ export function MoveEditor({ savedGame }: { savedGame: Game }) {
 
   return (
     <>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <BoardScreen
         title={t('addMoves.title')}
         names={names}

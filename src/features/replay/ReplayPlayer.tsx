@@ -19,7 +19,6 @@ import { PlaybackControls } from './PlaybackControls';
 import { Scrubber } from './Scrubber';
 import { usePlayback } from './usePlayback';
 
-const MIN_PANEL_HEIGHT = 152;
 const MIN_BARS_HEIGHT = 28;
 const MAX_BARS_HEIGHT = 120;
 
@@ -39,7 +38,7 @@ export function ReplayPlayer({ record: { game, board }, initialPly }: ReplayPlay
   const context = useTextContext();
   const { t } = context;
   const names = usePlayerLabels(game);
-  const { boardSize, isSideBySide, spareHeight } = useBoardLayout(MIN_PANEL_HEIGHT);
+  const { boardSize, isSideBySide, spareHeight } = useBoardLayout();
   const frames = useMemo(() => buildReplayFrames(game).slice(0, game.sanMoves.length + 1), [game]);
   const timeline = useMemo(() => frames.flatMap((frame) => frame.entry ?? []), [frames]);
   const playback = usePlayback(frames, initialPly);

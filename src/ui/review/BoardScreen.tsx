@@ -76,5 +76,10 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   // A dragged piece passes over the neighbors of the board.
   board: { alignItems: 'center', zIndex: 1 },
-  panel: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: SPACING.sm },
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
 });
