@@ -56,7 +56,7 @@ test('kinds of game', async ({ page }) => {
   await openGame(page, { ...removeReadings(importedGame), id: 'no-clocks' });
   await captureState(page, 'game-detail-imported-without-clocks');
   await openGame(page, { ...removeReadings(importedGame, () => false), id: 'no-control' });
-  await captureState(page, 'game-detail-unknown-control');
+  await captureScreen(page, 'game-detail-unknown-control');
 
   await callDevControl(page, 'openRoute', '/games/unknown');
   await captureState(page, 'game-detail-not-found');
@@ -78,7 +78,7 @@ test('sheets', async ({ page }) => {
   await tapButton(page, 'Cancel');
 
   await tapButton(page, 'Open for analysis');
-  await captureState(page, 'game-detail-analysis-confirmation');
+  await captureScreen(page, 'game-detail-analysis-confirmation');
   await tapButton(page, 'Open Lichess');
   await expect(page.getByText('Analysis site unavailable, try later')).toBeVisible();
   await captureState(page, 'game-detail-analysis-error');

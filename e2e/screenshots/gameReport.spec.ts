@@ -19,6 +19,7 @@ test('game report', async ({ page, browser }) => {
     PHONE,
   );
   await captureState(clockOnlyReport.page, 'game-report-without-moves');
+  await clockOnlyReport.page.close();
 
   await callDevControl(page, 'setPro', true);
   await openGame(page, BLITZ_GAME);
@@ -35,4 +36,5 @@ test('game report', async ({ page, browser }) => {
   await reportPage.setViewportSize(PAPER_SIZE);
   await reportPage.emulateMedia({ media: 'print' });
   await captureState(reportPage, 'game-report-print');
+  await reportPage.close();
 });

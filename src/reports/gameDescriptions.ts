@@ -39,10 +39,18 @@ export function describeEvent({ t, formatters }: TextContext, tags: ImportedTags
   return formatters.joinDetails([tags.event, round]);
 }
 
+/** Returns null for an imported game that does not record how it ended. */
+export function describeTermination(
+  { t }: TextContext,
+  { termination }: GameOutcome,
+): string | null {
+  return termination === 'unknown' ? null : t(`chess.termination.${termination}`);
+}
+
 /** Returns `0–1 · Resignation`. An unfinished game has no score. */
-export function describeOutcome({ t, formatters }: TextContext, outcome: GameOutcome): string {
+export function describeOutcome(context: TextContext, outcome: GameOutcome): string {
   const score = outcome.result === '*' ? null : formatResult(outcome.result);
-  return formatters.joinDetails([score, t(`chess.termination.${outcome.termination}`)]);
+  return context.formatters.joinDetails([score, describeTermination(context, outcome)]);
 }
 
 /** Returns `14. Be3`, `14… Nf4`, or `Move 14` for a press without a recorded move. */

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { GameRecord } from '../../domain/game/gameRecord';
 import { useFormatters } from '../../i18n/useFormatters';
-import { MoveTimeCard } from '../../ui/charts/MoveTimeCard';
-import { TimeLeftCard } from '../../ui/charts/TimeLeftCard';
 import { BudgetResultsCard } from '../../ui/coaching/BudgetResultsCard';
 import { IconButton } from '../../ui/primitives/IconButton';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { GameActions } from './GameActions';
+import { GameCharts } from './GameCharts';
 import { GameHeader } from './GameHeader';
 import { LongestThinkCards } from './LongestThinkCards';
 import { MissingDataCard } from './MissingDataCard';
@@ -24,8 +23,7 @@ export function GameDetail({ record }: { record: GameRecord }) {
   const { t } = useTranslation();
   const { formatGameStart } = useFormatters();
   const detail = useGameDetail(record);
-  const { names, coaching, selectedPly, changeSheet } = detail;
-  const chartHandlers = { onSelectPly: detail.setSelectedPly, onOpenPly: detail.openPly };
+  const { names, coaching, changeSheet } = detail;
   const header = (
     <StackHeader title={formatGameStart(game.startedAt)}>
       <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => changeSheet('menu')} />
@@ -54,17 +52,7 @@ export function GameDetail({ record }: { record: GameRecord }) {
           onChooseControl={() => changeSheet('control')}
         />
         <StatsCard game={game} names={names} />
-        <MoveTimeCard
-          game={game}
-          selectedPly={selectedPly ?? detail.longestThinkPly}
-          {...chartHandlers}
-        />
-        <TimeLeftCard
-          game={game}
-          markers={coaching.markers}
-          selectedPly={selectedPly}
-          {...chartHandlers}
-        />
+        <GameCharts game={game} markers={coaching.markers} onOpenPly={detail.openPly} />
         <VerdictCard verdicts={coaching.verdicts} names={names} />
         <BudgetResultsCard game={game} budgets={coaching.budgets} />
         <LongestThinkCards game={game} names={names} onOpenPly={detail.openPly} />

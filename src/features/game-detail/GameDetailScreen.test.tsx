@@ -26,6 +26,18 @@ describe('content', () => {
     expect(screen.getByLabelText('Time used. Ana: 2:56. Ben: 0:06.')).toBeVisible();
   });
 
+  it('shows each score beside its player when the names are long', async () => {
+    await renderGame({
+      ...GAME,
+      whiteName: 'Lindqvist, Maximilian',
+      blackName: 'Okafor, Benjamin',
+    });
+
+    expect(screen.getByRole('heading', { name: /1–0/ })).toHaveTextContent(
+      /Lindqvist, Maximilian\s*1\s*Okafor, Benjamin\s*0/,
+    );
+  });
+
   it('summarizes each chart in text', async () => {
     await renderGame(GAME);
 

@@ -6,7 +6,12 @@ import { sampleClockCurves } from '../../graphics/clockCurvesSvg';
 import { isolateText } from '../../i18n/bidi';
 import { getControlLabel } from '../../i18n/gameLabels';
 import type { SideVerdict } from '../../reports/game/gameReportData';
-import { describeEvent, describeOpening, describeScore } from '../../reports/gameDescriptions';
+import {
+  describeEvent,
+  describeOpening,
+  describeScore,
+  describeTermination,
+} from '../../reports/gameDescriptions';
 import { useTextContext } from '../../ui/charts/useGameText';
 import { VerdictBadge } from '../../ui/coaching/VerdictBadge';
 import { VerdictTeaser } from '../../ui/coaching/VerdictTeaser';
@@ -14,8 +19,10 @@ import { GameThumbnail } from '../../ui/games/GameThumbnail';
 import { AppText } from '../../ui/primitives/AppText';
 import { LeftToRight } from '../../ui/primitives/LeftToRight';
 import { SPACING } from '../../ui/theme/tokens';
+import { ScoreTable } from './ScoreTable';
 
-const MAX_LARGE_TITLE_LENGTH = 32;
+/** An estimate of the window width that each character of a one-line title needs. */
+const WINDOW_WIDTH_PER_CHARACTER = 20;
 const MAX_THUMBNAIL_SIZE = 144;
 const THUMBNAIL_WIDTH_RATIO = 0.29;
 
@@ -30,7 +37,7 @@ export function GameHeader({ record, names, verdicts, hasLockedVerdict }: GameHe
   const { game, board } = record;
   const context = useTextContext();
   const { t, formatters } = context;
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const thumbnailSize = Math.min(Math.round(width * THUMBNAIL_WIDTH_RATIO), MAX_THUMBNAIL_SIZE);
   const thumbnail = board
     ? { fen: board.finalFen, lastMoveUci: board.lastMoveUci }
@@ -38,9 +45,10 @@ export function GameHeader({ record, names, verdicts, hasLockedVerdict }: GameHe
   const title = [names.white, describeScore(game.result), names.black]
     .map((text) => isolateText(text, 'ltr'))
     .join(' ');
+  const isTitleInline = title.length * fontScale * WINDOW_WIDTH_PER_CHARACTER <= width;
   const details = [
     formatters.joinDetails([
-      t(`chess.termination.${game.termination}`),
+      describeTermination(context, game),
       getControlLabel(t, game.controlSnapshot),
     ]),
     board?.opening && describeOpening(board.opening),
@@ -48,33 +56,42 @@ export function GameHeader({ record, names, verdicts, hasLockedVerdict }: GameHe
   ].filter((detail) => detail);
 
   return (
-    <View style={styles.header}>
-      <GameThumbnail thumbnail={thumbnail} size={thumbnailSize} />
-      <View style={styles.texts}>
-        <LeftToRight style={styles.title}>
-          <AppText
-            role="heading"
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'title'}
-          >
-            {title}
-          </AppText>
-        </LeftToRight>
-        {details.map((detail) => (
-          <AppText key={detail} variant="caption" color="textMuted" numberOfLines={3}>
-            {detail}
-          </AppText>
-        ))}
-        {/* The badges follow the order of the names. Screen readers get the verdict card. */}
-        {verdicts.length > 0 && (
-          <LeftToRight aria-hidden style={styles.badges}>
-            {verdicts.map(({ side, verdict }) => (
-              <VerdictBadge key={side} verdict={verdict} />
-            ))}
-          </LeftToRight>
-        )}
-        {hasLockedVerdict && <VerdictTeaser />}
+    <>
+      {!isTitleInline && (
+        <ScoreTable label={title} names={names} result={game.result} verdicts={verdicts} />
+      )}
+      <View style={styles.header}>
+        <GameThumbnail thumbnail={thumbnail} size={thumbnailSize} />
+        <View style={styles.texts}>
+          {isTitleInline && (
+            <LeftToRight style={styles.title}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+            </LeftToRight>
+          )}
+          {details.map((detail) => (
+            <AppText
+              key={detail}
+              variant="caption"
+              color="textMuted"
+              numberOfLines={Math.ceil(3 * fontScale)}
+            >
+              {detail}
+            </AppText>
+          ))}
+          {/* The badges follow the order of the names. Screen readers get the verdict card. */}
+          {isTitleInline && verdicts.length > 0 && (
+            <LeftToRight aria-hidden style={styles.badges}>
+              {verdicts.map(({ side, verdict }) => (
+                <VerdictBadge key={side} verdict={verdict} />
+              ))}
+            </LeftToRight>
+          )}
+          {hasLockedVerdict && <VerdictTeaser />}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 

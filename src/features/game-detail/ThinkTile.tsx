@@ -50,10 +50,12 @@ export function ThinkTile({ entry, move, onOpenPly }: ThinkTileProps) {
         size="100%"
       />
       <View style={styles.caption}>
-        <LeftToRight>
-          <AppText variant="captionStrong">{moveText}</AppText>
+        <LeftToRight style={styles.move}>
+          <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+            {moveText}
+          </AppText>
         </LeftToRight>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
           {thinkText}
         </AppText>
       </View>
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   diagramTile: { gap: SPACING.xs },
+  move: { maxWidth: '100%' },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

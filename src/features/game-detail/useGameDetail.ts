@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GameRecord } from '../../domain/game/gameRecord';
-import { sortByThinkTime } from '../../domain/game/playerStats';
-import { buildTimeline } from '../../domain/game/timeline';
 import { getControlLabel } from '../../i18n/gameLabels';
 import { buildGameReport, getReportBaseName } from '../../reports/game/gameReport';
 import { useShareReport } from '../../state/reports/useShareReport';
@@ -24,7 +22,6 @@ export function useGameDetail(record: GameRecord) {
   const coaching = useGameCoaching(game);
   const { shareReport, isSharing } = useShareReport();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const [selectedPly, setSelectedPly] = useState<number | null>(null);
 
   function changeSheet(nextSheetName: SheetName | null) {
     // A pending Undo restores a whole record, which would also revert the edit that begins now.
@@ -37,9 +34,8 @@ export function useGameDetail(record: GameRecord) {
     router.navigate({ pathname: '/games/[gameId]/replay', params });
   }
 
-  /** Selects `ply`, and shows it in Replay when its move is recorded. */
+  /** Shows `ply` in Replay when its move is recorded. */
   function openPly(ply: number) {
-    setSelectedPly(ply);
     if (ply <= game.sanMoves.length) {
       openReplay(ply);
     }
@@ -68,9 +64,6 @@ export function useGameDetail(record: GameRecord) {
     coaching,
     sheetName,
     changeSheet,
-    selectedPly,
-    setSelectedPly,
-    longestThinkPly: sortByThinkTime(buildTimeline(game))[0]?.ply,
     openPly,
     openReplay,
     openAddMoves: () =>

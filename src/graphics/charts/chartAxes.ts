@@ -50,6 +50,13 @@ function truncateName(name: string): string {
   return `${prefix.trimEnd()}…`;
 }
 
+/** Shortens a name in the PGN form `Ruiz, Ana` to its surname, or to the rest if both share it. */
+function shortenNames(names: BySide<string>): BySide<string> {
+  const nameParts = mapSides((side) => names[side].split(/\s*,\s*/));
+  const partIndex = nameParts.white[0] === nameParts.black[0] ? 1 : 0;
+  return mapSides((side) => truncateName(nameParts[side][partIndex] ?? names[side]));
+}
+
 /** Leaves margins for `tickTexts` on the left, `names` on the right and move numbers below. */
 export function getPlotArea(
   { width, height }: { width: number; height: number },
@@ -57,7 +64,7 @@ export function getPlotArea(
   names: BySide<string>,
 ): PlotArea {
   const tickWidth = Math.max(0, ...tickTexts.map(estimateTextWidth));
-  const nameWidth = Math.max(...SIDES.map((side) => estimateTextWidth(truncateName(names[side]))));
+  const nameWidth = Math.max(...Object.values(shortenNames(names)).map(estimateTextWidth));
   return {
     left: Math.round(tickWidth + LABEL_GAP),
     right: Math.round(width - nameWidth - 2 * LABEL_GAP),
@@ -110,8 +117,9 @@ export function buildNameLabels(
     (side) => middleY + ((side === upperSide ? -1 : 1) * LABEL_HEIGHT) / 2,
   );
   const overlaps = Math.abs(preferredY.white - preferredY.black) < LABEL_HEIGHT;
+  const shortNames = shortenNames(names);
   return SIDES.map((side) => ({
-    text: truncateName(names[side]),
+    text: shortNames[side],
     x: x + LABEL_GAP,
     y: roundCoordinate((overlaps ? separatedY : preferredY)[side]),
     anchor: 'start',

@@ -39,6 +39,10 @@ it('leaves out the note', () => {
   expect(buildReport({ ...OPERA_GAME, note: 'Felt nervous' })).not.toContain('Felt nervous');
 });
 
+it('leaves out an unknown termination', () => {
+  expect(buildReport({ ...OPERA_GAME, termination: 'unknown' })).not.toContain('not recorded');
+});
+
 it('declares the language and direction of the context', () => {
   const report = buildReport(OPERA_GAME, { languageTag: 'ar', direction: 'rtl' });
 

@@ -3,7 +3,12 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { type Game, getStartEpochMs, hasTimeOfDay } from '../../domain/game/game';
 import { buildReplayFrames } from '../../domain/game/replayFrames';
 import type { BySide } from '../../domain/game/side';
-import { describeEvent, describeOpening, describeScore } from '../gameDescriptions';
+import {
+  describeEvent,
+  describeOpening,
+  describeScore,
+  describeTermination,
+} from '../gameDescriptions';
 import { type Html, html } from '../html';
 import type { ReportContext } from '../reportContext';
 import { buildReportDocument } from '../reportDocument';
@@ -35,17 +40,17 @@ function describeStart({ t, formatters }: ReportContext, startedAt: string | nul
 function buildHeader(context: ReportContext, data: GameReportData): Html {
   const { game, board, names, controlLabel } = data;
   const { joinDetails } = context.formatters;
-  const occasion = joinDetails([
+  const dateAndEvent = joinDetails([
     describeStart(context, game.startedAt),
     game.importedTags && describeEvent(context, game.importedTags),
   ]);
   const details = joinDetails([
-    context.t(`chess.termination.${game.termination}`),
+    describeTermination(context, game),
     controlLabel,
     board?.opening && describeOpening(board.opening),
   ]);
   return html`<header>
-    <p class="muted">${occasion}</p>
+    <p class="muted">${dateAndEvent}</p>
     <h1 dir="ltr">
       <bdi>${names.white}</bdi> ${describeScore(game.result)} <bdi>${names.black}</bdi>
     </h1>

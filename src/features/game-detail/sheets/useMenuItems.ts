@@ -1,9 +1,9 @@
-import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import type { Game } from '../../../domain/game/game';
@@ -50,9 +50,9 @@ export function useMenuItems(
     },
     hasMoves && {
       label: t('pgn.export.action'),
-      icon: FileDown,
+      icon: FileUp,
       onSelect: () => exportGames([game.id]),
     },
-    { label: t('common.delete'), icon: Trash, isDestructive: true, onSelect: leaveAndDeleteGame },
+    { label: t('common.delete'), icon: Trash2, isDestructive: true, onSelect: leaveAndDeleteGame },
   ].filter((item) => item !== false);
 }
