@@ -45,3 +45,9 @@ it.each([
 
   expect(decodePgn(encodeSingleByteText(text, encoding))).toBe(text);
 });
+
+it('decodes UTF-8 whose only non-ASCII line also resembles Latin-1 text', () => {
+  const text = buildPgnText(undefined, { White: 'Schäfer, Jürgen' });
+
+  expect(decodePgn(Buffer.from(text))).toBe(text);
+});

@@ -1,8 +1,9 @@
 import { detect } from 'chardet';
 
 /** chardet would take several seconds on a 10 MB file. */
-const SAMPLE_SIZE_BYTES = 16 * 1024;
-const MAX_LINE_SIZE_BYTES = 256;
+const SAMPLE_SIZE_BYTES = 8 * 1024;
+/** The most that is taken from a line on each side of a non-ASCII byte. */
+const MAX_CONTEXT_BYTES = 128;
 const LINE_FEED = 0x0a;
 
 /**
@@ -11,21 +12,19 @@ const LINE_FEED = 0x0a;
  */
 function selectSample(bytes: Uint8Array): Uint8Array {
   const sample: number[] = [];
-  let lineStart = 0;
-  let isPlainAscii = true;
-  for (let lineEnd = 1; lineEnd <= bytes.length; lineEnd += 1) {
-    const byte = bytes[lineEnd - 1] ?? 0;
-    if (byte === 0 || byte > 0x7f) isPlainAscii = false;
-    if (
-      byte === LINE_FEED ||
-      lineEnd - lineStart === MAX_LINE_SIZE_BYTES ||
-      lineEnd === bytes.length
-    ) {
-      if (!isPlainAscii) sample.push(...bytes.subarray(lineStart, lineEnd));
-      if (sample.length >= SAMPLE_SIZE_BYTES) break;
-      lineStart = lineEnd;
-      isPlainAscii = true;
+  let unreadBytes = bytes;
+  while (sample.length < SAMPLE_SIZE_BYTES) {
+    const byteIndex = unreadBytes.findIndex((byte) => byte === 0 || byte > 0x7f);
+    if (byteIndex === -1) {
+      // chardet is certain of UTF-8 only after four multibyte characters.
+      return Uint8Array.from([...sample, ...sample, ...sample, ...sample]);
     }
+    const lineStart = unreadBytes.lastIndexOf(LINE_FEED, byteIndex) + 1;
+    const lineEnd = unreadBytes.indexOf(LINE_FEED, byteIndex) + 1 || unreadBytes.length;
+    const startIndex = Math.max(lineStart, byteIndex - MAX_CONTEXT_BYTES);
+    const endIndex = Math.min(lineEnd, byteIndex + MAX_CONTEXT_BYTES);
+    sample.push(...unreadBytes.subarray(startIndex, endIndex));
+    unreadBytes = unreadBytes.subarray(endIndex);
   }
   return Uint8Array.from(sample);
 }
