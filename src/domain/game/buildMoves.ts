@@ -21,12 +21,17 @@ export interface Move extends BoardMove {
 }
 
 /**
+ * Returns the position after each move, up to the first that is illegal or not in strict SAN.
  * `loadPgn` generates only the moves of the named piece, which makes it about three times faster
  * than `move`. It reports the position at each comment, so every move gets an empty one.
  */
 function listFensAfter(sanMoves: readonly string[]): string[] {
   const chess = new Chess();
-  chess.loadPgn(sanMoves.map((san) => `${san} {}`).join(' '), { strict: true });
+  try {
+    chess.loadPgn(sanMoves.map((san) => `${san} {}`).join(' '), { strict: true });
+  } catch {
+    // chess.js rejects a move only by throwing. The caller sees it in the length of the result.
+  }
   return chess.getComments().map(({ fen }) => fen);
 }
 
@@ -49,21 +54,25 @@ function deriveUci(fenBefore: string, fenAfter: string, color: Color): string {
   return `${origin.square}${target.square}${target.type === origin.type ? '' : target.type}`;
 }
 
-/**
- * Plays `sanMoves`, which must be spelled as chess.js writes them, from the initial position.
- * Throws on an illegal move. Moves from a file go through `playLegalMoves` instead.
- */
-export function replayMoves(sanMoves: readonly string[]): BoardMove[] {
+/** Plays `sanMoves` up to the first move that is illegal or not in strict SAN. */
+export function replayStrictPrefix(sanMoves: readonly string[]): BoardMove[] {
   const fens = listFensAfter(sanMoves);
-  return sanMoves.map((san, plyIndex) => {
-    const fenAfter = fens[plyIndex];
-    if (fenAfter === undefined) {
-      throw new RangeError(`sanMoves must hold ${sanMoves.length} moves, received ${fens.length}`);
-    }
+  return sanMoves.flatMap((san, plyIndex) => {
     const fenBefore = fens[plyIndex - 1] ?? DEFAULT_POSITION;
+    const fenAfter = fens[plyIndex];
     const color = getPlySide(plyIndex) === 'white' ? 'w' : 'b';
-    return { san, uci: deriveUci(fenBefore, fenAfter, color), fenAfter };
+    return fenAfter ? { san, uci: deriveUci(fenBefore, fenAfter, color), fenAfter } : [];
   });
+}
+
+/** Plays stored moves, and throws on an illegal one. A file's moves go through `playLegalMoves`. */
+export function replayMoves(sanMoves: readonly string[]): BoardMove[] {
+  const moves = replayStrictPrefix(sanMoves);
+  const rejectedSan = sanMoves[moves.length];
+  if (rejectedSan !== undefined) {
+    throw new RangeError(`sanMoves[${moves.length}] must be legal SAN, received "${rejectedSan}"`);
+  }
+  return moves;
 }
 
 /** Pairs each recorded move with the press of the same ply. */

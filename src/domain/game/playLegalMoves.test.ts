@@ -18,3 +18,7 @@ it.each([
 it.each(['Ke3', '--', 'Sf3', '1-0', '{', ''])('stops before "%s"', (sanMove) => {
   expect(playMovetext(`e4 e5 ${sanMove} Nc6`)).toEqual(['e4', 'e5']);
 });
+
+it('continues after a move in another spelling', () => {
+  expect(playMovetext('e4 e5 Ngf3 Nc6')).toEqual(['e4', 'e5', 'Nf3', 'Nc6']);
+});

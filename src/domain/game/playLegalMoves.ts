@@ -1,6 +1,7 @@
 import { Chess } from 'chess.js';
 
-import { type BoardMove, replayMoves } from './buildMoves';
+import { getCurrentFen } from './boardRules';
+import { type BoardMove, replayStrictPrefix } from './buildMoves';
 
 const STANDARD_SAN = /^(?:[NBRQK]?[a-h]?[1-8]?x?[a-h][1-8](?:=[NBRQ])?|O-O|O-O-O)[+#]?$/;
 
@@ -10,20 +11,14 @@ function getCheckSuffix(fen: string): string {
   return position.isCheckmate() ? '#' : '+';
 }
 
-/** The fast path. Returns null unless every move is legal and, check suffixes aside, standard. */
-function playStandardMoves(sanMoves: readonly string[]): BoardMove[] | null {
-  if (!sanMoves.every((san) => STANDARD_SAN.test(san))) {
-    return null;
-  }
-  try {
-    return replayMoves(sanMoves).map((move) => ({
-      ...move,
-      san: move.san.replace(/[+#]$/, '') + getCheckSuffix(move.fenAfter),
-    }));
-  } catch {
-    // chess.js reports an illegal move only by throwing.
-    return null;
-  }
+/** The fast path. Files omit or misstate check suffixes, so these are computed. */
+function playStandardPrefix(sanMoves: readonly string[]): BoardMove[] {
+  const endIndex = sanMoves.findIndex((san) => !STANDARD_SAN.test(san));
+  const standardMoves = endIndex === -1 ? sanMoves : sanMoves.slice(0, endIndex);
+  return replayStrictPrefix(standardMoves).map((move) => ({
+    ...move,
+    san: move.san.replace(/[+#]$/, '') + getCheckSuffix(move.fenAfter),
+  }));
 }
 
 function tryMove(chess: Chess, sanMove: string): BoardMove | null {
@@ -32,19 +27,9 @@ function tryMove(chess: Chess, sanMove: string): BoardMove | null {
     const isNullMove = from === to;
     return isNullMove ? null : { san, uci: lan, fenAfter: after };
   } catch {
+    // chess.js reports an illegal move only by throwing.
     return null;
   }
-}
-
-function playEachMove(sanMoves: readonly string[]): BoardMove[] {
-  const chess = new Chess();
-  const moves: BoardMove[] = [];
-  for (const sanMove of sanMoves) {
-    const move = tryMove(chess, sanMove);
-    if (move === null) break;
-    moves.push(move);
-  }
-  return moves;
 }
 
 /**
@@ -52,5 +37,12 @@ function playEachMove(sanMoves: readonly string[]): BoardMove[] {
  * spelling of chess.js.
  */
 export function playLegalMoves(sanMoves: readonly string[]): BoardMove[] {
-  return playStandardMoves(sanMoves) ?? playEachMove(sanMoves);
+  const moves = playStandardPrefix(sanMoves);
+  const chess = new Chess(getCurrentFen(moves));
+  for (const sanMove of sanMoves.slice(moves.length)) {
+    const move = tryMove(chess, sanMove);
+    if (move === null) break;
+    moves.push(move);
+  }
+  return moves;
 }
