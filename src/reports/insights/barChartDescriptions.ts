@@ -1,7 +1,7 @@
 import { formatDuration } from '../../domain/clock/duration';
 import type { Average } from '../../domain/coaching/comparison';
 import { getSegmentMoves } from '../../domain/coaching/moveSegments';
-import { countGamesUntilSuggestion } from '../../domain/coaching/suggestBudget';
+import { countGamesUntilSuggestion, suggestBudget } from '../../domain/coaching/suggestBudget';
 import { getMove40Trend, type TimeCoach } from '../../domain/coaching/timeCoach';
 import type { TextContext } from '../reportContext';
 import type { BarChart, Headline } from './insightContent';
@@ -15,12 +15,13 @@ function describeDuration({ t }: TextContext, durationMs: Average, longestMs: nu
   };
 }
 
-/** Returns the average think time per ten moves, with the longest emphasized. */
+/** Returns the think time per ten moves. It emphasizes the suggestion's bar, or else the longest. */
 function describeSegmentChart(context: TextContext, coach: TimeCoach): BarChart {
   const { t } = context;
   const { playerKey, category, segments } = coach;
   const longestMs = Math.max(...segments.map(({ thinkMs }) => thinkMs));
   const count = countGamesUntilSuggestion(segments);
+  const suggestion = suggestBudget(coach, []);
   return {
     headline: {
       title: t('insights.segments'),
@@ -31,7 +32,7 @@ function describeSegmentChart(context: TextContext, coach: TimeCoach): BarChart 
       return {
         ...describeDuration(context, { value: thinkMs, gameCount }, longestMs),
         label,
-        isEmphasized: thinkMs === longestMs,
+        isEmphasized: suggestion ? segmentIndex === suggestion.segmentIndex : thinkMs === longestMs,
         selection: { title: label, filter: { playerKey, category, segmentIndex } },
       };
     }),

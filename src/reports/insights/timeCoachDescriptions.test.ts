@@ -72,6 +72,18 @@ it('states the trend of the time left at move 40', async () => {
   expect(move40Chart.headline.title).toBe('More time left at move 40: 1:40, up from 1:00.');
 });
 
+it('emphasizes the suggested moves over a longer bar with too few games', async () => {
+  const whiteTimesMs = [...repeatValue(10, 1_000), ...repeatValue(10, 5_000)];
+  const coach = await loadTimeCoach([
+    ...buildPacedGames(5, { whiteTimesMs }),
+    buildPacedGame({ whiteTimesMs: [...whiteTimesMs, ...repeatValue(10, 9_000)] }),
+  ]);
+
+  const [segmentChart] = describeBarCharts(context, coach);
+
+  expect(segmentChart.bars.map(({ isEmphasized }) => isEmphasized)).toEqual([false, true, false]);
+});
+
 it('summarizes a column for screen readers', async () => {
   const coach = await loadTimeCoach(buildHalf(RECENT_DATE, [1, 4]));
 
