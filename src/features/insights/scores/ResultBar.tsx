@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { OUTCOME_COLORS } from '../../../graphics/coachingColors';
+import { isolateText } from '../../../i18n/bidi';
 import type { ResultPart } from '../../../reports/insights/insightContent';
 import { ToneView } from '../../../ui/coaching/ToneView';
 import { AppText } from '../../../ui/primitives/AppText';
@@ -20,7 +21,7 @@ function ResultBlock({ outcome, share, label }: ResultPart) {
   ] as const;
   const labelText = (
     <AppText variant="badge" color={text} align="center" maxFontSizeMultiplier={1.3}>
-      {label}
+      {isolateText(label, 'ltr')}
     </AppText>
   );
   return outcome === 'lost' ? (

@@ -7,9 +7,9 @@ import { AppText } from '../../../ui/primitives/AppText';
 import { Card } from '../../../ui/primitives/Card';
 import { SPACING } from '../../../ui/theme/tokens';
 
-const MIN_TILE_WIDTH = 136;
+const MIN_TILE_WIDTH = 150;
 
-/** Tiles side by side, or stacked when the text is large. */
+/** Tiles side by side, or stacked on a narrow phone and with large text. */
 export function FigureTiles({ figures }: { figures: readonly Figure[] }) {
   const { joinDetails } = useFormatters();
   const { fontScale } = useWindowDimensions();
