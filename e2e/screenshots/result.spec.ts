@@ -69,13 +69,13 @@ test('result', async ({ page }) => {
   await tapButton(page, 'Rematch');
   await finishGame(page, BOARD_MOVES, AGREED_DRAW);
   await captureScreen(page, 'result-match-score');
+  await emulateDevice(page, 'phoneLandscape');
+  await captureState(page, 'result-landscape');
+  await emulateDevice(page, 'phone');
   await closeResult(page);
 
   await playGame(page, BOARD_MOVES.slice(0, 52), AGREED_DRAW);
   await captureState(page, 'result-draw');
-  await emulateDevice(page, 'phoneLandscape');
-  await captureState(page, 'result-landscape');
-  await emulateDevice(page, 'phone');
   await closeResult(page);
 
   await playGame(page, PRESSES, null);

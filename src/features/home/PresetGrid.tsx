@@ -12,13 +12,15 @@ import { Touchable } from '../../ui/primitives/Touchable';
 import { WrappingGrid } from '../../ui/primitives/WrappingGrid';
 import { useTheme } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
+import { useIsLargeText } from '../../ui/theme/useIsLargeText';
 import { CATEGORY_ICONS } from './categoryIcons';
 
 export function PresetGrid({ onSelect }: { onSelect: (control: TimeControl) => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <WrappingGrid columnCount={2}>
+    <WrappingGrid columnCount={isLargeText ? 1 : 2}>
       {STANDARD_PRESETS.map((preset) => (
         <Touchable
           key={preset.id}

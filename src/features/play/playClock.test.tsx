@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildTouch } from '../../../test/builders/buildTouch';
+import { pressButton } from '../../../test/interactions';
 import {
   getClock,
   getClockTime,
@@ -11,7 +12,7 @@ import {
   pressPlayControl,
   queryClockText,
 } from '../../../test/playInteractions';
-import { advanceTime } from '../../../test/renderApp';
+import { advanceTime, renderApp } from '../../../test/renderApp';
 import {
   endTouch,
   getTouchPoint,
@@ -166,6 +167,27 @@ describe('interruptions', () => {
     await advanceTime(1_000);
 
     expect(screen.getByTestId('touch-surface')).toHaveStyle({ backgroundColor });
+  });
+});
+
+describe('the G/30 d5 preset', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButton('Tournament presets');
+    await pressButton('Rapid G/30 d5');
+    await pressClock('black');
+  });
+
+  it("counts White's delay down after Black's tap", async () => {
+    await advanceTime(2_000);
+
+    expect(queryClockText('white', 'Delay 3')).toBeOnTheScreen();
+  });
+
+  it('deducts only the time after the delay', async () => {
+    await advanceTime(12_000);
+
+    expect(getClockTime('white')).toBe('29:53');
   });
 });
 

@@ -6,7 +6,7 @@ import { buildGame } from '../../../test/builders/buildGame';
 import { FOOLS_MATE, PLAYER_NAMES } from '../../../test/clock/gameActions';
 import { isWriteStatement } from '../../../test/fakes/sqlJsDatabase';
 import { enterText, pressButton } from '../../../test/interactions';
-import { endGame, pressClock } from '../../../test/playInteractions';
+import { endGame, pressClock, pressPlayControl } from '../../../test/playInteractions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { readGameBatches } from '../../storage/games/gameRepository';
 
@@ -142,6 +142,19 @@ it('shows the match score after a rematch', async () => {
   await endGame('Ben wins', 'Resignation');
 
   expect(screen.getByText('2 – 0')).toBeOnTheScreen();
+});
+
+it('starts a new match when another player takes a seat for the rematch', async () => {
+  await playResignedGame();
+  await pressButton('Rematch');
+  await pressPlayControl('Players');
+  await enterText('Black', 'Carl');
+  await pressButton('Save');
+
+  await pressClock('white');
+  await endGame('Ben wins', 'Resignation');
+
+  expect(screen.queryByText('Match')).toBeNull();
 });
 
 it('reopens the game paused on Take back and play on', async () => {

@@ -17,7 +17,12 @@ export function SaveStatusLabel({ saveStatus }: { saveStatus: SaveStatus }) {
     <View style={styles.status}>
       {saveStatus === 'saved' && <Icon icon={Check} size={16} color="positive" />}
       {hasFailed && <Icon icon={CircleAlert} size={16} color="error" />}
-      <AppText variant="caption" color={hasFailed ? 'error' : 'textMuted'} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={hasFailed ? 'error' : 'textMuted'}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {t(`result.saveStatus.${saveStatus}`)}
       </AppText>
     </View>

@@ -1,17 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import type { TextVariant } from '../theme/typography';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-
-/** Larger text needs the width of the decorative icon. */
-const MAX_FONT_SCALE_FOR_ICON = 1.5;
 
 interface ListRowProps extends Omit<ComponentProps<typeof Touchable>, 'children'> {
   title: string;
@@ -38,7 +36,7 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={title}
@@ -47,9 +45,7 @@ export function ListRow({
       style={[styles.row, style]}
       {...props}
     >
-      {icon && fontScale <= MAX_FONT_SCALE_FOR_ICON && (
-        <Icon icon={icon} color={color ?? 'accent'} />
-      )}
+      {icon && !isLargeText && <Icon icon={icon} color={color ?? 'accent'} />}
       <View style={styles.content}>
         <View style={styles.texts}>
           <AppText variant={titleVariant} color={color}>

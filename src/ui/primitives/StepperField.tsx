@@ -8,6 +8,7 @@ import { parseWholeNumber } from '../../domain/input/parseWholeNumber';
 import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { getTextStyle } from '../theme/typography';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { LeftToRight } from './LeftToRight';
@@ -40,6 +41,7 @@ export function StepperField({
 }: StepperFieldProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const isLargeText = useIsLargeText();
 
   function changeValueBy(delta: number) {
     onChangeText(String(Math.min(Math.max((parseWholeNumber(value) ?? 0) + delta, min), max)));
@@ -48,7 +50,7 @@ export function StepperField({
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <View style={styles.description}>{children}</View>
+        <View style={isLargeText ? styles.fullWidth : styles.description}>{children}</View>
         <LeftToRight
           style={[
             styles.stepper,
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   description: { flexGrow: 1, flexBasis: 140 },
+  fullWidth: { width: '100%' },
   stepper: { flexDirection: 'row', borderWidth: 1.5, borderRadius: RADIUS.field },
   input: {
     width: MIN_TOUCH_SIZE,
