@@ -12,7 +12,8 @@ test('the Opera Game, entered by touch, is first in the Diary after a reload', a
   await enterMoves(page, OPERA_GAME_SAN_MOVES);
 
   await expect(page.getByRole('heading', { name: 'White wins' })).toBeVisible();
-  await expect(page.getByText('Checkmate · 17 moves · Blitz 3+2')).toBeVisible();
+  await expect(page.getByText('Checkmate', { exact: true })).toBeVisible();
+  await expect(page.getByText('17 moves · Blitz 3+2')).toBeVisible();
   await expect(page.getByText('Philidor Defense')).toBeVisible();
   await expect(page.getByText('Saved to your diary')).toBeVisible();
 
