@@ -2,12 +2,22 @@ import { buildLocalization } from '../../test/builders/buildLocalization';
 
 it('isolates a Latin name inside Arabic text', () => {
   expect(buildLocalization('ar').t('result.wins', { name: 'Ana B.' })).toContain(
-    '\u2068Ana B.\u2069',
+    '\u2066Ana B.\u2069',
   );
 });
 
 it('isolates an Arabic name inside English text', () => {
-  expect(buildLocalization('en').t('result.wins', { name: 'عمر' })).toBe('\u2068عمر\u2069 wins');
+  expect(buildLocalization('en').t('result.wins', { name: 'عمر' })).toBe('\u2067عمر\u2069 wins');
+});
+
+it('keeps an Arabic message that has only placeholders right to left', () => {
+  const { t, formatters } = buildLocalization('ar');
+
+  const line = formatters.joinDetails([
+    t('chess.controlLabel', { category: 'سريع', notation: '10+5' }),
+  ]);
+
+  expect(line).toBe('\u2067\u2067سريع\u2069 \u206610+5\u2069\u2069');
 });
 
 it('leaves a Latin name inside English text unchanged', () => {
