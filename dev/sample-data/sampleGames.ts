@@ -23,6 +23,7 @@ import sampleMoves from './sampleMoves.generated.json';
 
 const SEED = 7;
 const DAY_COUNT = 365;
+const IMPROVED_DAY_COUNT = 26;
 const OWNER_NAME = 'Ana';
 const OPPONENT_NAMES = [
   'Ben',
@@ -141,7 +142,7 @@ function generatePairings(random: Random, nowEpochMs: number, ageInDays: number)
     control,
     ownerSide: gameIndex % 2 === 0 ? firstSide : getOpponent(firstSide),
     startEpochMs: firstEpochMs + gameIndex * gameIntervalMs,
-    slowPlayPercent: Math.min(60, 20 + ageInDays),
+    slowPlayPercent: ageInDays < IMPROVED_DAY_COUNT ? 20 : 50,
   }));
 }
 
