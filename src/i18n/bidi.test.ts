@@ -1,4 +1,5 @@
 import { buildLocalization } from '../../test/builders/buildLocalization';
+import { isolateText } from './bidi';
 
 it('isolates a Latin name inside Arabic text', () => {
   expect(buildLocalization('ar').t('result.wins', { name: 'Ana B.' })).toContain(
@@ -10,14 +11,10 @@ it('isolates an Arabic name inside English text', () => {
   expect(buildLocalization('en').t('result.wins', { name: 'عمر' })).toBe('\u2067عمر\u2069 wins');
 });
 
-it('keeps an Arabic message that has only placeholders right to left', () => {
-  const { t, formatters } = buildLocalization('ar');
+it('takes the direction from a first letter inside a nested isolate', () => {
+  const label = '\u2067سريع\u2069 \u206610+5\u2069';
 
-  const line = formatters.joinDetails([
-    t('chess.controlLabel', { category: 'سريع', notation: '10+5' }),
-  ]);
-
-  expect(line).toBe('\u2067\u2067سريع\u2069 \u206610+5\u2069\u2069');
+  expect(isolateText(label, 'rtl')).toBe(`\u2067${label}\u2069`);
 });
 
 it('leaves a Latin name inside English text unchanged', () => {
