@@ -23,6 +23,8 @@ import { ScoreTable } from './ScoreTable';
 
 /** An estimate of the window width that each character of a one-line title needs. */
 const WINDOW_WIDTH_PER_CHARACTER = 20;
+/** The texts move below the thumbnail when large text leaves them less than this scaled width. */
+const MIN_TEXT_WIDTH = 150;
 const MAX_THUMBNAIL_SIZE = 144;
 const THUMBNAIL_WIDTH_RATIO = 0.29;
 
@@ -62,7 +64,7 @@ export function GameHeader({ record, names, verdicts, hasLockedVerdict }: GameHe
       )}
       <View style={styles.header}>
         <GameThumbnail thumbnail={thumbnail} size={thumbnailSize} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {isTitleInline && (
             <LeftToRight style={styles.title}>
               <AppText role="heading" variant="title">
@@ -96,8 +98,8 @@ export function GameHeader({ record, names, verdicts, hasLockedVerdict }: GameHe
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
-  texts: { flex: 1, alignSelf: 'center' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.lg },
+  texts: { flexGrow: 1, maxWidth: '100%', alignSelf: 'center' },
   title: { maxWidth: '100%', alignSelf: 'flex-start', marginBottom: SPACING.xs },
   badges: {
     maxWidth: '100%',

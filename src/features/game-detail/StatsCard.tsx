@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Game } from '../../domain/game/game';
 import type { BySide } from '../../domain/game/side';
@@ -10,16 +10,24 @@ import { AppText } from '../../ui/primitives/AppText';
 import { Card } from '../../ui/primitives/Card';
 import { SPACING } from '../../ui/theme/tokens';
 
+/** Long names take a line each. The limit keeps each one nearer to its own column. */
+const MAX_NAME_WIDTH_RATIO = 0.6;
+
 export function StatsCard({ game, names }: { game: Game; names: BySide<string> }) {
   const context = useTextContext();
   const rows = useMemo(() => describeStats(context, game), [context, game]);
   const footnote = describeMissingReadings(context, game);
+  const nameStyle = { maxWidth: useWindowDimensions().width * MAX_NAME_WIDTH_RATIO };
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.names}>
-        <PlayerName side="white" name={names.white} />
+        <View style={nameStyle}>
+          <PlayerName side="white" name={names.white} />
+        </View>
         <View style={styles.blackName}>
-          <PlayerName side="black" name={names.black} />
+          <View style={nameStyle}>
+            <PlayerName side="black" name={names.black} />
+          </View>
         </View>
       </View>
       {rows.map(({ label, white, black }) => (
