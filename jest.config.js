@@ -18,8 +18,22 @@ const TRANSFORMED_PACKAGES = [
   'pure-rand',
 ];
 
+// A global lookup goes through a proxy in Jest's sandbox. React reads these for every element.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'Math',
+  'Object',
+  'Reflect',
+  'Symbol',
+  'globalThis',
+];
+
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  setupFilesAfterEnv: ['<rootDir>/test/failOnWarnings.ts'],
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
@@ -39,7 +53,7 @@ function createScreenProject(platform, preset) {
     testMatch: ['**/*.test.tsx'],
     transform: getTransform(preset),
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, '<rootDir>/test/setup.ts'],
   };
 }
 

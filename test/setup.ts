@@ -6,3 +6,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React's development build captures a stack for 10,000 elements per second of this clock, which
+// takes a third of a test's time. Only React's scheduler reads it, because fake timers replace it.
+performance.now = () => 0;
