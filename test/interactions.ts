@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { advanceTime } from './renderApp';
 
 /** Returns queries for what the user can reach: the open sheet, or else the whole screen. */
-export function getActiveLayer() {
+function getActiveLayer() {
   const sheet = screen.queryAllByTestId('sheet').at(-1);
   return sheet ? within(sheet) : screen;
 }

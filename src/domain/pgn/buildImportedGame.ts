@@ -4,7 +4,7 @@ import { buildImportedEvents } from './clocks/buildImportedEvents';
 import { cleanTimes } from './clocks/cleanTimes';
 import { splitTimesBySide } from './clocks/moveTimes';
 import { restorePlayedEvents } from './clocks/restorePlayedEvents';
-import { findOnlyFit } from './control/fitsControl';
+import { findOnlyFit } from './control/controlFit';
 import { matchTournamentStart } from './control/matchTournamentStart';
 import { readExportedControl } from './control/readTaggedControl';
 import type { GameReference } from './importIssue';

@@ -9,7 +9,7 @@ import type { SqlExecutor } from '../../services/database';
 /** The `term`, `player_key` or `control_key` that an unset filter field selects. */
 export const WILDCARD = '';
 /** The `sort_ms` of a game without a date. It precedes every four-digit year. */
-export const UNKNOWN_DATE_SORT_MS = -1e15;
+const UNKNOWN_DATE_SORT_MS = -1e15;
 
 /** Later keys take precedence: an unnamed Black, or one name on both sides, counts as White. */
 function getSideResultsByPlayerKey(game: Game) {

@@ -1,7 +1,7 @@
 import type { TimeControl } from '../../time-control/timeControl';
 import { splitTimesBySide } from '../clocks/moveTimes';
 import type { PgnGame } from '../pgnGame';
-import { findOnlyFit } from './fitsControl';
+import { findOnlyFit } from './controlFit';
 import { readExportedControl, readTaggedControl } from './readTaggedControl';
 import { recognizeControl } from './recognizeControl';
 

@@ -4,7 +4,7 @@ import { type SideControl, type TimeControl, TIMING_MODES } from '../../time-con
 import { controlSnapshotSchema } from '../../time-control/timeControlSchema';
 import type { GameTimes } from '../clocks/moveTimes';
 import type { PgnTags } from '../pgnGame';
-import { findOnlyFit } from './fitsControl';
+import { findOnlyFit } from './controlFit';
 import { buildSideControl, createImportedControl } from './importedControl';
 import { parseControlTag, parseStandardPeriods } from './parseControlTag';
 

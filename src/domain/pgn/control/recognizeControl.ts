@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../../clock/duration';
 import type { TimeControl } from '../../time-control/timeControl';
 import { cleanTimes } from '../clocks/cleanTimes';
 import type { GameTimes } from '../clocks/moveTimes';
-import { findOnlyFit, type ImpliedThink, listImpliedThinks } from './fitsControl';
+import { findOnlyFit, type ImpliedThink, listImpliedThinks } from './controlFit';
 import { buildSideControl, createSymmetricControl } from './importedControl';
 import { parseStandardPeriods } from './parseControlTag';
 

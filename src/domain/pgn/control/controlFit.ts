@@ -107,7 +107,7 @@ function overrunsClock(times: GameTimes, control: TimeControl): boolean {
 }
 
 /** Returns false when `rawTimes` contradict `control`. A game without times fits every control. */
-export function fitsControl(rawTimes: GameTimes, control: TimeControl): boolean {
+function fitsControl(rawTimes: GameTimes, control: TimeControl): boolean {
   const times = cleanTimes(rawTimes, control);
   if (exceedsInitialTime(times, control) || !startsNearBaseTime(times, control)) {
     return false;
