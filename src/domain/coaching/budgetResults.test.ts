@@ -82,3 +82,10 @@ it('puts a marker on the clock reading of each side', () => {
     { side: 'black', moveNumber: 2, remainingMs: 298_000, isMet: true },
   ]);
 });
+
+it('gives no result for an imported control without base time', () => {
+  const controlSnapshot = buildTimeControl({ baseMs: 0, mode: 'fischer', incMs: 1_000 });
+  const game = { controlSnapshot, events: [buildWhitePress(3_000), buildWhitePress(2_500)] };
+
+  expect(getBudgetResults(game, BUDGET)).toEqual([]);
+});

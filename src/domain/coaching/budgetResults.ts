@@ -20,10 +20,10 @@ export interface BudgetResult {
  * Values are rounded up, so comparing one with a whole percentage is exact.
  */
 export function listSpentPcts(game: TimedGame, side: Side): (number | null)[] {
-  if (game.controlSnapshot === null) {
+  const baseMs = game.controlSnapshot?.[side].baseMs ?? 0;
+  if (baseMs === 0) {
     return [];
   }
-  const { baseMs } = game.controlSnapshot[side];
   const spentPcts: (number | null)[] = [];
   let grantedMs = baseMs;
   for (const event of game.events) {
