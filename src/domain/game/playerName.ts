@@ -1,3 +1,5 @@
+import { type BySide, mapSides } from './side';
+
 import { normalizeLine } from '../input/normalizeLine';
 
 export const MAX_PLAYER_NAME_LENGTH = 60;
@@ -19,4 +21,11 @@ export function getPlayerKey(name: string): string {
     .toLowerCase()
     .replaceAll('ς', 'σ')
     .normalize('NFC');
+}
+
+/** Reduces each `Surname, Given name` to the surname, or to the given name when the surnames are equal. */
+export function getShortNames(names: BySide<string>): BySide<string> {
+  const nameParts = mapSides((side) => names[side].split(/\s*,\s*/));
+  const partIndex = nameParts.white[0] === nameParts.black[0] ? 1 : 0;
+  return mapSides((side) => nameParts[side][partIndex] ?? names[side]);
 }

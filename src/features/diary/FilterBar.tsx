@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { type DiaryFilter, SIDE_RESULTS } from '../../domain/diary/diaryFilter';
 import type { ControlSummary } from '../../domain/game/gameListItem';
@@ -38,13 +38,7 @@ export function FilterBar({ filter, onChangeFilter }: FilterBarProps) {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
-      >
+      <View style={styles.bar}>
         <FilterChip
           label={t('diary.player')}
           valueLabel={hasPlayer ? playerLabel : null}
@@ -65,7 +59,7 @@ export function FilterBar({ filter, onChangeFilter }: FilterBarProps) {
           onOpen={() => openSheet('control')}
           onClear={() => onChangeFilter({ controlNotation: null })}
         />
-      </ScrollView>
+      </View>
       {sheetName === 'player' && (
         <PlayerFilterSheet
           onSelect={(player) => {
@@ -98,6 +92,10 @@ export function FilterBar({ filter, onChangeFilter }: FilterBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
 });

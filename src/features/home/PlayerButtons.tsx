@@ -25,7 +25,8 @@ function PlayerButton({ side, name, onPress }: { side: Side; name: string; onPre
     >
       <SideDot side={side} />
       <AppText
-        variant="bodyMedium"
+        variant={name === '' ? 'labelMedium' : 'bodyMedium'}
+        adjustsFontSizeToFit={name === ''}
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
         style={styles.name}

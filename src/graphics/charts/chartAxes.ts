@@ -1,6 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/clock/duration';
+import { getShortNames } from '../../domain/game/playerName';
 import { type BySide, mapSides, SIDES } from '../../domain/game/side';
 import { type ChartLabel, type ChartShape, roundCoordinate } from './chartDrawing';
 
@@ -50,11 +51,9 @@ function truncateName(name: string): string {
   return `${prefix.trimEnd()}…`;
 }
 
-/** Shortens a name in the PGN form `Ruiz, Ana` to its surname, or to the rest if both share it. */
 function shortenNames(names: BySide<string>): BySide<string> {
-  const nameParts = mapSides((side) => names[side].split(/\s*,\s*/));
-  const partIndex = nameParts.white[0] === nameParts.black[0] ? 1 : 0;
-  return mapSides((side) => truncateName(nameParts[side][partIndex] ?? names[side]));
+  const shortNames = getShortNames(names);
+  return mapSides((side) => truncateName(shortNames[side]));
 }
 
 /** Leaves margins for `tickTexts` on the left, `names` on the right and move numbers below. */
