@@ -23,7 +23,7 @@ function formatMegabytes(byteCount) {
 }
 
 function reportCheck(hasPassed, description) {
-  console.log(`${hasPassed ? 'PASS' : 'FAIL'} ${description}`);
+  console.log(`${hasPassed ? 'PASS' : 'MISS'} ${description}`);
   if (!hasPassed) {
     process.exitCode = 1;
   }
