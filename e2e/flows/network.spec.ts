@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { buildPgnText } from '../../test/builders/buildPgn';
-import { openApp, tapButton, waitForStartup } from '../support/app';
+import { openApp, reloadHome, tapButton } from '../support/app';
 import { enterMoves } from '../support/play';
 
 const IMPORT_URL = 'https://lichess.org/api/import';
@@ -114,8 +114,7 @@ test('only the confirmed analysis reaches the network', async ({ page, context, 
   await createControl(page);
   await playGame(page);
   await buyPro(page);
-  await page.reload();
-  await waitForStartup(page);
+  await reloadHome(page);
   await importPgn(page);
   await readInsights(page);
   await browseSettings(page);

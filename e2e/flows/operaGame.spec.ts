@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { OPERA_GAME_SAN_MOVES } from '../../test/builders/buildGame';
-import { openApp, tapButton, waitForStartup } from '../support/app';
+import { openApp, reloadHome, tapButton } from '../support/app';
 import { enterMoves } from '../support/play';
 
 test('the Opera Game, entered by touch, is first in the Diary after a reload', async ({ page }) => {
@@ -18,8 +18,7 @@ test('the Opera Game, entered by touch, is first in the Diary after a reload', a
   await expect(page.getByText('Saved to your diary')).toBeVisible();
 
   await tapButton(page, 'Close');
-  await page.reload();
-  await waitForStartup(page);
+  await reloadHome(page);
   await page.getByRole('tab', { name: 'Diary' }).tap();
 
   const firstRow = page.getByRole('button', { name: /[01½]–[01½]/ }).first();

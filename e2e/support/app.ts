@@ -36,6 +36,13 @@ export async function openApp(page: Page, path = '/') {
   await emulateDevice(page, 'phone');
 }
 
+/** Reloads once the app is back on Home. A reload during that navigation would be aborted. */
+export async function reloadHome(page: Page) {
+  await page.waitForURL('/');
+  await page.reload();
+  await waitForStartup(page);
+}
+
 /** Calls an operation of `dev/devControls.ts` in the page. */
 export function callDevControl<Name extends keyof DevControls>(
   page: Page,
