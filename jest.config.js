@@ -61,6 +61,8 @@ function createScreenProject(platform, preset) {
 module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
+  // A worker with a heap of that size can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 15_000,
   projects: [
     {
       ...sharedOptions,
